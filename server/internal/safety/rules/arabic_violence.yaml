@@ -1,0 +1,5 @@
+rules:
+  assault:
+    risk: violence
+    phrases: (ي|ت|)(ضرب|طق|رفس)ني
+    unless: [negated]

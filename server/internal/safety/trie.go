@@ -1,0 +1,92 @@
+package safety
+
+import (
+	"slices"
+	"unicode/utf8"
+)
+
+// trieNode is a node of a trie whose edges are normalized words.
+type trieNode struct {
+	children map[string]*trieNode
+	// patternIndexes identifies the patterns that have a phrase ending at this node.
+	patternIndexes []int
+}
+
+// getPhraseKeys returns the trie edges of a rule phrase, which is words or a single emoji.
+func getPhraseKeys(phrase string) []string {
+	tokens := tokenizeText(phrase)
+	if len(tokens) == 0 && utf8.RuneCountInString(phrase) == 1 {
+		return []string{phrase}
+	}
+	keys := make([]string, len(tokens))
+	for index, current := range tokens {
+		keys[index] = current.word
+	}
+	return keys
+}
+
+func (node *trieNode) insertPhrase(keys []string, patternIndex int) {
+	for _, key := range keys {
+		if node.children == nil {
+			node.children = map[string]*trieNode{}
+		}
+		child, found := node.children[key]
+		if !found {
+			child = &trieNode{}
+			node.children[key] = child
+		}
+		node = child
+	}
+	if !slices.Contains(node.patternIndexes, patternIndex) {
+		node.patternIndexes = append(node.patternIndexes, patternIndex)
+	}
+}
+
+// span is an inclusive range of token indexes.
+type span struct{ first, last int }
+
+// scannedText is a text with the occurrences of every pattern's phrases.
+type scannedText struct {
+	tokens []token
+	// spansByPattern is indexed by pattern.index; each slice is sorted by span.first.
+	spansByPattern  [][]span
+	maxPhraseLength int
+}
+
+// scanText finds the phrases of all patterns in one pass over text.
+func (set *ruleSet) scanText(text string) *scannedText {
+	scanned := &scannedText{
+		tokens:          tokenizeText(text),
+		spansByPattern:  make([][]span, set.patternCount),
+		maxPhraseLength: set.maxPhraseLength,
+	}
+	for index, current := range scanned.tokens {
+		scanned.followWord(&set.phrases, span{index, index})
+		for _, emoji := range current.emoji {
+			scanned.visitNode(set.phrases.children[emoji], span{index, index})
+		}
+	}
+	return scanned
+}
+
+// followWord follows the word at phrase.last from node, with and without an attached conjunction.
+func (scanned *scannedText) followWord(node *trieNode, phrase span) {
+	word := scanned.tokens[phrase.last].word
+	scanned.visitNode(node.children[word], phrase)
+	if remainder, found := cutConjunction(word); found {
+		scanned.visitNode(node.children[remainder], phrase)
+	}
+}
+
+// visitNode records the phrases that end at node and continues with the next word.
+func (scanned *scannedText) visitNode(node *trieNode, phrase span) {
+	if node == nil {
+		return
+	}
+	for _, patternIndex := range node.patternIndexes {
+		scanned.spansByPattern[patternIndex] = append(scanned.spansByPattern[patternIndex], phrase)
+	}
+	if phrase.last+1 < len(scanned.tokens) {
+		scanned.followWord(node, span{phrase.first, phrase.last + 1})
+	}
+}
