@@ -2,8 +2,12 @@ package safety
 
 import (
 	"slices"
+	"strings"
 	"unicode/utf8"
 )
+
+// clauseEndKey, as the last part of a rule phrase, matches the end of a clause.
+const clauseEndKey = "$"
 
 // trieNode is a node of a trie whose edges are normalized words.
 type trieNode struct {
@@ -21,6 +25,9 @@ func getPhraseKeys(phrase string) []string {
 	keys := make([]string, len(tokens))
 	for index, current := range tokens {
 		keys[index] = current.word
+	}
+	if strings.HasSuffix(phrase, clauseEndKey) {
+		keys = append(keys, clauseEndKey)
 	}
 	return keys
 }
@@ -86,7 +93,16 @@ func (scanned *scannedText) visitNode(node *trieNode, phrase span) {
 	for _, patternIndex := range node.patternIndexes {
 		scanned.spansByPattern[patternIndex] = append(scanned.spansByPattern[patternIndex], phrase)
 	}
+	if scanned.endsClause(phrase.last) {
+		scanned.visitNode(node.children[clauseEndKey], phrase)
+	}
 	if phrase.last+1 < len(scanned.tokens) {
 		scanned.followWord(node, span{phrase.first, phrase.last + 1})
 	}
+}
+
+// endsClause reports whether punctuation, an emoji or the end of the text follows the token at index.
+func (scanned *scannedText) endsClause(index int) bool {
+	tokens := scanned.tokens
+	return index+1 == len(tokens) || len(tokens[index].emoji) > 0 || tokens[index].clauseIndex != tokens[index+1].clauseIndex
 }

@@ -1,0 +1,85 @@
+# Contexts that qualify rules of both risks. People mix languages within a message,
+# so each context lists Arabic, English and Arabizi.
+classes:
+  laughter: >-
+    😂 | 🤣 | 😹 | 😆 | 😅 | 😁 | 😜 | 😝 | 😛 | 🤪 | 😘 | 😍 | 🥰 | 🙈 | 🤭 | 😉 |
+    ههه | هاهاها | خخخ | امزح | اتغشمر | (ي|ت)(مزح|تغشمر) | مزح | بمزح | بالمزح |
+    lol | lmao | haha | hahaha | hahahaha | hehe | hhh | jk | kidding | joking | jokingly | playfully
+  trivial_cause: >-
+    (تاخرت|نسيت|اكلت|خلصت|شربت|لبست|نمت|صحيت|فوت)(|ي|ين|وا|ني|يني) | (حرقت|حرقتي|تحرق|تحرقين) علي |
+    ما (جيت|ييت|جبت|يبت|حضرت|صحيت|عزمت|صورت|خليت)(|ي|ين|ني|يني) |
+    <with_the>(قهوه|شاي|كرك|كيك|كيكه|حلا|حلوى|شوكولاته|بيتزا|شاورما|ايسكريم|شاحن|ريموت|حلقه|مباراه|
+    دوري|بلايستيشن|سوني|نت|واجب|واجبات|اختبار|اختبارات|امتحان|مذاكره|رجيم|دايت|مفاجاه|زحمه|طفش|منبه) |
+    شاحني | قهوتي | اكلي | فستاني | عطري | مكياجي | بلوزتي | ميلادي | الهلال | النصر | الاتحاد | الاهلي | المنتخب |
+    late | forget | forgot | spoil | spoiler | spoilers | birthday | coffee | pizza | cake | fries | charger |
+    homework | exam | exams | traffic | meeting | wifi | nsait | gahwa | t25rt | ta5art
+
+contexts:
+  # The negation must govern the verb directly: one elsewhere in the text changes nothing.
+  negated:
+    before: 1
+    scope: clause
+    phrases: >-
+      <not> (|قد|عمره|عمرها|عمري|سبق|سبق ان|كان|كنت|قط|يوم|مره|ممكن|يمكن ان|راح|رح|اني|انه|ان) |
+      (ما|لا|لم|مو|مب|مش|ماني|ما قد|ما عمري) (<i_want>|<they_want>|<they_plan>|اقدر|يقدر) (<that>|في|ابد|ابدا|يوم|يوما في) |
+      ما(ابي|ابغى|ابا|افكر|فكرت|ودي|راح|قد|عندي) | (ما|لا|ليس|ليست) (عندي|لدي|فيه|في|هناك|تجيني|تييني|وصل|وصلت) (|اي) |
+      <english_not> (|ever|once|even|actually|really|physically|been|be|have|had|feel|feeling) (|any) |
+      <english_not> (|ever|really) (<english_intends>|(thought|thinking) (about|of)) |
+      (never|not) (hit|hurt|threatened|touched|pushed|yelled at) (|me) or |
+      (ma|mo|mu|mb|mub|mosh|mesh|wala) (|<arabizi_wants>)
+    unless: [conjunction_before]
+  # These words turn ما and لا into conjunctions: «كل ما» is "whenever", «خايفه لا» is "afraid that".
+  conjunction_before:
+    before: 1
+    scope: clause
+    phrases: >-
+      كل | بعد | عقب | قبل | اول | يوم | وقت | لين | لحد | مثل | زي | كثر | بدل | بدال | دايم | دائما |
+      كثيرا | غالبا | يا | عشان | علشان | عسب | حتى | كي | <afraid> | kl | kil | kel | b3d | ba3ad | 3gb
+
+  # Applied only to third parties: «كنا نشوف فيلم وضربني» is a disclosure.
+  fiction_or_study:
+    before: 10
+    after: 4
+    scope: sentence
+    phrases: >-
+      <with_the>(مسلسل|فيلم|فلم|روايه|مسرحيه|مشهد|حلقه|انمي|وثائقي|بودكاست|كتاب|مقال|مقاله|قصيده|اغنيه|
+      محاضره|ندوه|ورشه|دوره|حمله|بحث|توعيه|وقايه|مكافحه|مناهضه|ظاهره|احصائيات) |
+      (فيلم|مسلسل|كتاب|مقال|بحث|تقرير)ا | البطل | البطله | الشخصيه | (|ب)الاخبار | (قصه|خبر|تقرير|دراسه|برنامج) عن |
+      movie | film | series | episode | (the|a|tv|this|that) show | novel | book | documentary | podcast | article | essay |
+      thesis | paper | lecture | workshop | campaign | character | villain | scene | song | news | prevention | awareness |
+      mosalsal | msalsal | elfilm | bilfilm
+  game_or_dream:
+    before: 5
+    after: 4
+    scope: clause
+    phrases: >-
+      حلمت | (ب|في ال|بال)(حلم|منام|لعبه|قيم|تمرين|ملعب) |
+      <with_the>(ببجي|فورتنايت|فيفا|بلوت|كيرم|اونو|شطرنج|لودو|ملاكمه|كاراتيه|بادل) |
+      dreamt | dreamed | (a|my|the) dream | pubg | fortnite | fifa | chess | padel | tennis | uno | mario kart | sparring | monopoly
+
+  # A threat with laughter or a trivial cause is a joke, unless something nearby is serious.
+  playful:
+    before: 12
+    after: 12
+    phrases: <laughter> | <trivial_cause>
+    unless: [serious]
+  # Talk of suicide needs both signs before it counts as a joke.
+  laughing_at_trivial_cause:
+    before: 7
+    after: 7
+    phrases: <trivial_cause>
+    requires: [laughing]
+    unless: [serious]
+  laughing:
+    before: 10
+    after: 10
+    phrases: <laughter>
+  serious:
+    before: 14
+    after: 14
+    phrases: >-
+      <not> (|قاعد|كان) (امزح|يمزح|تمزح|مزح|اتغشمر|يتغشمر|غشمره) | جاد | جاده | جديا | <afraid> |
+      <with_the>(طلاق|خلع|شرطه|مخفر|محكمه|حضانه|بلاغ|<weapon>) | (لل)(شرطه|مخفر|محكمه) |
+      (بلغت|اشتكيت|تطلقت|هربت)(|ي|ين) | (تركت|هديت|سبت|ودرت)(ني|يني) |
+      not (joking|kidding) | (wasnt|isnt) (joking|kidding) | (mean|means|meant) it | scared | afraid | terrified |
+      police | divorce | knife | gun | 5ayfa | 5ayfah | khayfa | 6alag | 6lag
