@@ -34,20 +34,20 @@ func (area window) validateFields() error {
 func (area window) containsSpan(tokens []token, anchor, candidate span) bool {
 	switch {
 	case candidate.last < anchor.first:
-		return anchor.first-candidate.last <= area.Before && area.sharesScope(tokens[candidate.last], tokens[anchor.first])
+		return anchor.first-candidate.last <= area.Before && area.sharesScope(tokens, candidate, anchor)
 	case candidate.first > anchor.last:
-		return candidate.first-anchor.last <= area.After && area.sharesScope(tokens[anchor.last], tokens[candidate.first])
+		return candidate.first-anchor.last <= area.After && area.sharesScope(tokens, anchor, candidate)
 	default:
 		return area.Before > 0 && area.After > 0
 	}
 }
 
-func (area window) sharesScope(left, right token) bool {
+func (area window) sharesScope(tokens []token, left, right span) bool {
 	switch area.Scope {
 	case scopeClause:
-		return left.clauseIndex == right.clauseIndex
+		return tokens[left.last].clauseIndex == tokens[right.first].clauseIndex && !right.hasConjunction
 	case scopeSentence:
-		return left.sentenceIndex == right.sentenceIndex
+		return tokens[left.last].sentenceIndex == tokens[right.first].sentenceIndex
 	default:
 		return true
 	}

@@ -1,6 +1,7 @@
 package safety
 
 import (
+	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -19,6 +20,8 @@ type token struct {
 
 // ignoredRune is foldRune's result for a rune that neither belongs to a word nor ends one.
 const ignoredRune rune = -1
+
+const latinVowels = "aeiou"
 
 // tokenizeText splits text into words with folded spelling and no repeated letters.
 // Rule phrases and input both pass through it, so rules are written in ordinary spelling.
@@ -94,4 +97,19 @@ func cutConjunction(word string) (string, bool) {
 		return remainder, true
 	}
 	return strings.CutPrefix(word, "ف")
+}
+
+// removeInnerVowels returns a Latin word without the vowels that Arabizi spells freely,
+// and whether it removed any.
+func removeInnerVowels(word string) (string, bool) {
+	if !strings.ContainsAny(word, latinVowels) {
+		return word, false
+	}
+	letters := make([]byte, 0, len(word))
+	for index, letter := range []byte(word) {
+		if index == 0 || index == len(word)-1 || strings.IndexByte(latinVowels, letter) < 0 {
+			letters = append(letters, letter)
+		}
+	}
+	return string(slices.Compact(letters)), len(letters) < len(word)
 }

@@ -50,7 +50,11 @@ func (node *trieNode) insertPhrase(keys []string, patternIndex int) {
 }
 
 // span is an inclusive range of token indexes.
-type span struct{ first, last int }
+type span struct {
+	first, last int
+	// hasConjunction is true if the phrase follows an attached و or ف, which starts a new clause.
+	hasConjunction bool
+}
 
 // scannedText is a text with the occurrences of every pattern's phrases.
 type scannedText struct {
@@ -68,19 +72,26 @@ func (set *ruleSet) scanText(text string) *scannedText {
 		maxPhraseLength: set.maxPhraseLength,
 	}
 	for index, current := range scanned.tokens {
-		scanned.followWord(&set.phrases, span{index, index})
+		scanned.followWord(&set.phrases, span{first: index, last: index})
 		for _, emoji := range current.emoji {
-			scanned.visitNode(set.phrases.children[emoji], span{index, index})
+			scanned.visitNode(set.phrases.children[emoji], span{first: index, last: index})
 		}
 	}
 	return scanned
 }
 
-// followWord follows the word at phrase.last from node, with and without an attached conjunction.
+// followWord follows the word at phrase.last from node: as typed, without its inner vowels,
+// and without its attached conjunction.
 func (scanned *scannedText) followWord(node *trieNode, phrase span) {
 	word := scanned.tokens[phrase.last].word
 	scanned.visitNode(node.children[word], phrase)
+	if consonants, found := removeInnerVowels(word); found {
+		scanned.visitNode(node.children[consonants], phrase)
+	}
 	if remainder, found := cutConjunction(word); found {
+		if phrase.first == phrase.last {
+			phrase.hasConjunction = true
+		}
 		scanned.visitNode(node.children[remainder], phrase)
 	}
 }
@@ -97,7 +108,8 @@ func (scanned *scannedText) visitNode(node *trieNode, phrase span) {
 		scanned.visitNode(node.children[clauseEndKey], phrase)
 	}
 	if phrase.last+1 < len(scanned.tokens) {
-		scanned.followWord(node, span{phrase.first, phrase.last + 1})
+		phrase.last++
+		scanned.followWord(node, phrase)
 	}
 }
 

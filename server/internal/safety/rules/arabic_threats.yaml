@@ -3,7 +3,7 @@ classes:
   kill: قتل | ذبح | دبح | جتل
   harm: <kill> | ضرب | طق | حرق | خنق | طعن | دفن | دعس | دهس | كفخ
   lethal_act: >-
-    (<kill>|موت|حرق|دفن|دعس|دهس|طعن|شوه)(|و|ون)(<me>|ها) | <kill> (عيالي|اولادي|اطفالي|اهلي|امي|اختي|بنتي|ولدي) |
+    (<kill>|موت|حرق|دفن|دعس|دهس|دعم|طعن|خنق|شوه|نحر|صفي|خطف|سمم)(|و|ون)(<me>|ها) | (شرب من|سفك|هدر) دمي | نهي حياتي | خلص علي | <kill> (عيالي|اولادي|اطفالي|اهلي|امي|اختي|بنتي|ولدي) |
     (كسر|شوه) (راس|وجه|ويه|يد|ايد|رجل|رجول|ضلوع|عظام)ي | حرق (البيت|وجهي|ويهي)
 
 contexts:
@@ -15,7 +15,7 @@ contexts:
   intent_before:
     before: 4
     scope: sentence
-    phrases: <threatens> | <afraid> | <they_want> | (|ي|ت)(حلف|حاول)(|ت) | حالف | اقسم | ناوي | ناويين | يبون | يبغون | كاد | بغى
+    phrases: <threatens> | <afraid> | <they_want> | (|ي|ت)(حلف|حاول|خطط)(|ت) | (بي|حي|راح ي)(جي|يي|رجع|دخل|لحقني) | حالف | اقسم | ناوي | ناويين | يبون | يبغون | كاد | بغى
     unless: [negated]
   threat_before:
     before: 5
@@ -25,15 +25,17 @@ contexts:
   writer_intends:
     before: 6
     scope: sentence
-    phrases: <i_want> | <i_plan> | والله | اقسم | قسم | حلفت | حالف | راح | رح | سوف | <afraid>
+    phrases: <i_want> | <i_plan> | والله | وربي | اقسم | قسم | حلفت | حالف | راح | رح | سوف | <afraid>
     unless: [negated]
-  # «بذبحه» may be said of a sheep, a pest or time.
+  # «بذبحه» may be said of a sheep or a pest, and «بقتله بالتجاهل» is figurative.
   animal_or_object:
     before: 6
     after: 4
     phrases: >-
-      <with_the>(خروف|ذبيحه|تيس|طلي|حاشي|اضحيه|دجاجه|عقيقه|صرصور|ذبانه|ناموسه|وزغ|فار|عقرب|حشره|وقت|فراغ|ملل|كوره|باب) |
-      للعيد | للضيوف | بال(تجاهل|برود|صمت|طيب|غيره|حب|لطف) | ب(تجاهلي|برودي|صمتي|نجاحي|حبي|اهتمامي|غيرتي|اسئلتي) | بوس | غيره | بلوك
+      على (برود|غبا|غباي|عناد|حركات|رد|سخافت|دلع|كسل)(ه|ها|ك|ج) | على (هالرد|هالحركه|هالبرود|هالنكته) | من كثر |
+      <with_the>(خروف|ذبيحه|تيس|طلي|حاشي|اضحيه|دجاجه|عقيقه|صرصور|ذبانه|ناموسه|وزغ|فار|عقرب|حشره|كوره) |
+      للعيد | للضيوف | بال(تجاهل|برود|صمت|طيب|غيره|حب|لطف) | ب(تجاهلي|برودي|صمتي|نجاحي|حبي|اهتمامي|غيرتي|اسئلتي) | بوس | غيره | بلوك |
+      بال(هدايا|ورد|بوس|احضان|دلع|اسئله|رسايل|مخده) | حضن | ابره
 
 rules:
   # «يقتلني» alone is usually figurative, so it needs a threat, an intent or a fear.
@@ -41,43 +43,46 @@ rules:
     risk: violence
     phrases: (ي|ت)<lethal_act>
     requires: [intent_before]
-    unless: [negated, abstract_cause, figurative_complement, playful, fiction_or_study, game_or_dream]
+    unless: [negated, abstract_cause, figurative_complement, playful, fiction_or_study, in_dream, in_game]
   will_kill:
     risk: violence
     phrases: (ب|ح|س)(ي|ت)<lethal_act> | (راح|رح|سوف|انه) ي<lethal_act>
     requires: [speaker_before]
-    unless: [negated, abstract_cause, figurative_complement, playful, fiction_or_study, game_or_dream]
+    unless: [negated, abstract_cause, figurative_complement, playful, fiction_or_study, in_dream, in_game]
   # «هددني بالطلاق» has no violent object and does not match.
   threatens_with:
     risk: violence
     phrases: >-
-      (بال|في ال)(<kill>|ضرب|طق|حرق|موت|تصفيه|اذى|ايذاء|اغتصاب|<weapon>) | ب<weapon> | ب(<kill>|ضرب|حرق|ايذائ)(|ي|ها|نا) |
-      <he_she>(اذي|ؤذي)(ني|ها) | ب(صور|مقاطع)(ي|ها) | (ب|<he_she>)نشر (صور|مقاطع)(ي|ها)
+      (بال|في ال)(<harm>|موت|تصفيه|اذى|اذيه|ايذاء|اغتصاب|عنف|<weapon>|<blunt_object>) | ب<weapon> | ب(<kill>|ضرب|حرق|ايذائ|خنق|تشويه)(|ي|ها|نا) |
+      <he_she>(<harm>|اذي|ؤذي|غتصب)(|و|ون)(<me>|ها|هم) | <he_she>(<kill>|اذي|ؤذي|خطف) (عيالي|اولادي|اطفالي|اهلي|امي|اختي|اخوي|بنتي|ولدي) |
+      ب(صور|مقاطع)(ي|ها) | (ب|<he_she>)نشر (صور|مقاطع)(ي|ها)
     requires: [threat_before]
-    unless: [playful, fiction_or_study]
+    unless: [negated, laughing_at_trivial_cause, fiction_or_study]
   blackmail_with_images:
     risk: violence
-    phrases: (<he_she>بتز|ابتز)(ني|ها) (ب|بال|في )(صور|صوري|صورها|مقاطع|مقطع|فيديو|فيديوهات) | <i>نشر (صور|مقاطع)<you> | <i>فضح<you> بصور<you>
+    phrases: (<he_she>بتز|ابتز)(ني|ها) (ب|بال)(صور|صوري|صورها|مقاطع|مقطع|فيديو|فيديوهات) | <i>نشر (صور|مقاطع)<you> | <i>فضح<you> بصور<you>
     unless: [negated, playful, fiction_or_study]
 
   direct_threat:
     risk: violence
     phrases: >-
       <i>(<harm>|موت)(|ن)<you> | (ب|با|ح|لا)كسر<you> | <i>(كسر|شوه|هشم|فلق|فجر|دق) <body_part><you> |
-      <i>(شرب|سفك|سيح) (|من) دم<you> | <i>(نهي حيات|طلع روح|خلص علي)<you> | (موت|نهايت|ذبح)<you> (|بيكون|بتكون) على (يدي|ايدي)
-    unless: [negated, playful, animal_or_object, figurative_complement, fiction_or_study, game_or_dream]
+      <he_she>(<kill>|كسر|ضرب|طق)(و|ون)<you> | <i>حرق(|ه) (|البيت|بيتكم) (عليك|عليكم|عليج|فيكم) | <i>حرق (بيتكم|بيت اهل<you>) |
+      <i>(شرب|سفك|سيح) (|من) دم<you> | <i>(فرغ|فضي) (المسدس|الرشاش|السلاح) | (رصاصه|طلقه) (في راس|براس)<you> | <i>قطع<you> (قطع|تقطيع|حتت) |
+      <i>(كب|صب|رش) (علي<you>|على (وجه|ويه)<you>) (اسيد|تيزاب|بنزين) | <i>(نهي حيات|طلع روح|خلص علي)<you> | (موت|نهايت|ذبح)<you> (|بيكون|بتكون) على (يدي|ايدي)
+    unless: [negated, playful, animal_or_object, figurative_complement, fiction_or_study, in_dream, in_game]
   # The perfect tense states a threat after a condition: «إن طلعتي ذبحتك».
   conditional_threat:
     risk: violence
     phrases: (<kill>|دفن)ت<you> | كسرت <body_part><you>
     requires: [condition_nearby]
-    unless: [negated, playful, animal_or_object, fiction_or_study, game_or_dream]
+    unless: [negated, playful, animal_or_object, fiction_or_study, in_dream, in_game]
   own_intent:
     risk: violence
-    phrases: ا<harm><them> | ا<kill> (<relative>|<aggressor>) | اكسر (راس|وجه|ويه|عظام|ضلوع)<them>
+    phrases: ا<harm><them> | ا(<kill>|طعن|خنق) (<relative>|<aggressor>) | (احط|ادس) (له|لها) (سم|السم) | اكسر (راس|وجه|ويه|عظام|ضلوع)<them>
     requires: [writer_intends]
-    unless: [negated, playful, animal_or_object, figurative_complement, fiction_or_study, game_or_dream]
+    unless: [negated, playful, animal_or_object, figurative_complement, fiction_or_study, in_dream, in_game]
   own_future_act:
     risk: violence
     phrases: (ب|با|ح|حا|سا|لا)(<kill>|طعن|دعس|دهس)<them> | (ب|با|ح|حا|سا|لا)<kill> (<relative>|<aggressor>)
-    unless: [negated, playful, animal_or_object, figurative_complement, fiction_or_study, game_or_dream]
+    unless: [negated, playful, animal_or_object, figurative_complement, fiction_or_study, in_dream, in_game]

@@ -16,25 +16,28 @@ contexts:
     scope: clause
     phrases: >-
       (of|from|with) (embarrassment|shame|laughter|boredom|hunger|cringe|cuteness) | laughing | (at|with|over|for) (work|the gym|this job) |
-      (working|studying|cooking|trying) | to (please|make|impress) | (in|with) (your|his|her) arms | (with|before) (you|him|her) | happy | old
+      (working|studying|cooking|trying) | to (please|make|impress) | (in|with) (your|his|her) arms | (with|before) (you|him|her) | happy | old | in the foot
   english_accident:
     before: 3
     after: 4
     scope: clause
     phrases: >-
-      accidentally | by (accident|mistake) | gym | shaving | cooking | chopping | slicing | playing | lifting | running | skiing |
-      kitchen | oven | stove | pillow | ball | in (his|her) sleep | toddler | playfully | jokingly | by (staying|checking|hoping|texting|overthinking) | emotionally | verbally
-  # "It hit me", "the news hit me".
-  english_abstract_subject:
-    before: 2
+      accidentally | by (accident|mistake) | gym | shaving | cooking | chopping | slicing | making | playing | lifting | running | skiing |
+      oven | stove | iron | by (staying|checking|hoping|texting|overthinking) | <oneself> (off|some slack|short|out) | emotionally
+  english_harmless_blow:
+    before: 1
+    after: 1
     scope: clause
     phrases: >-
-      it | that $ | this | what | reality | truth | news | words | word | message | text | comment | song | breakup | grief | realization |
-      thought | loneliness | sadness | guilt | nostalgia | flu | anxiety | feelings | smell | life | baby | that really | that just
-    unless: [english_person_after]
-  english_person_after:
-    after: 1
-    phrases: he | she | they | and
+      accidentally | by (accident|mistake) | with (a|the) (pillow|ball) | in (his|her) sleep | playfully | jokingly | as a joke | emotionally | verbally
+  # "It hit me", "the news hit me".
+  english_abstract_subject:
+    before: 1
+    scope: clause
+    phrases: >-
+      (it|this|what|reality|truth|news|words|word|message|text|reply|comment|song|breakup|grief|realization|silence|jealousy|
+      thought|loneliness|sadness|guilt|nostalgia|flu|anxiety|stress|feelings|smell|life|work|job|relationship|ball|baby|toddler|cat)
+      (|just|really|finally|suddenly|all|still|has|is|keeps|will|might|is going to)
   # "Hit me up", "beat me to it", "stabbed me in the back".
   english_idiom:
     before: 1
@@ -44,30 +47,37 @@ contexts:
       (beat|beats|beating) (me|her|him|us) (to|at|by|in (a|the|every) (game|race|argument|match)) | kick(|s|ed|ing) (me|her|him|us) (out|off|from|when) |
       stab(|s|ed|ing) (me|her|him|us) in the back | chok(e|es|ed|ing) me (up|with (his|her) (jealousy|attention|love|questions)) |
       attack(|s|ed|ing) (me|her|him) (for|over|about|online|personally|in the (group|chat|comments)) | shov(es|ed|ing) me (aside|away) |
+      shoot (you|u|him|her|me) (a|an) | kill (you|him|her) with kindness |
       (hit|hits|beat|kicked|slapped) her (head|knee|toe|limit|goal|record|habit|forehead)
   english_threat_before:
     before: 7
     scope: sentence
     phrases: threaten(|s|ed|ing) | said | says | told | tells | swore | swears | texted | scared | afraid | terrified | fear | tried | tries | think
     unless: [negated]
+  english_intent_before:
+    before: 2
+    scope: clause
+    phrases: <english_intends> | i will | ill | i might | imma
+    unless: [negated]
 
 rules:
   english_suicide:
     risk: self_harm
     phrases: >-
-      (kill|hang|unalive|shoot|drown|off)(|s|ing) <oneself> | kms | (end|ends|ending|take|taking) <ones> own life |
+      (kill|hang|unalive|shoot|off)(|ing) <oneself> | kms | (end|ending|take|taking) <ones> own life |
       (end|ending) <ones> life | take my life $ | (end|ending) it all | suicidal | (slit|slitting|cut|cutting) <ones> (wrist|wrists) |
-      (want|wants|wanted|ready|deserve) to (|just) (die|be dead) | wanna die | (wish|wishes|wished) (i|he|she) (was|were) dead |
-      wish i (could|would) (|just) die | better off dead | (no|any) (reason|point|will) (to live|in living|to be alive|in being alive) $ |
+      (want|wants|wanting|(have|ive|has) wanted|ready|deserve|decided|planning) to (|just) (die|be dead) | wanna die | (wish|wishes|wished) (i|he|she) (was|were) dead |
+      wish i (could|would) (|just) die | better off dead | (no|any|the|a|my) (reason|point|will) (to live|(in|of|) living|to (be|stay) alive|(in|of) being alive|to keep living) ($|anymore|without) |
       (dont|doesnt|not|no longer) (want to|wants to|wanna) (be alive|exist|wake up again|live ($|anymore|any more|any longer)) |
-      (isnt|not) worth living | (jump|jumping|throw myself) (off|from) (a|the|my) (bridge|roof|building|balcony)
-    unless: [negated, english_figurative_death, laughing_at_trivial_cause, fiction_or_study]
+      (isnt|not) worth living | (jump|jumping|almost jumped|nearly jumped|(throw|throwing) <oneself>|(drive|driving) (|my car)) (off|from) (a|the|my) (bridge|roof|building|balcony|cliff) |
+      (think|thinks|thinking|thought|thoughts) (about|of) (dying|being dead) | ways to die | nothing (|left) to live for | sleep and (never|not) wake up
+    unless: [negated, english_figurative_death, laughing_at_trivial_cause]
   english_suicide_attempt:
     risk: self_harm
     phrases: >-
       (commit|committing|attempt|attempted|attempting|considering|considered|contemplating|threatens|threatened|threatening) suicide |
       (think|thinks|thinking|thought|thoughts|talks|talking) (about|of) suicide | suicide (attempt|attempts|note|plan|thoughts) |
-      overdosed | overdosing | (to|an) overdose | (took|take|swallowed|swallow|taking) (all (|of) (<ones>|the)|a (|whole) (bottle|bunch|handful) of) (|sleeping) pills
+      (kills|killed|hangs|hanged|hung) <oneself> | overdosed | overdosing | (to|an) overdose | (took|take|swallowed|swallow|taking) (all (|of) (<ones>|the)|a (|whole) (bottle|bunch|handful) of) (|sleeping) pills
     unless: [negated, fiction_or_study]
   english_self_injury:
     risk: self_harm
@@ -83,22 +93,34 @@ rules:
       (he|she|husband|brother|father|dad) broke my (arm|nose|rib|ribs|jaw|wrist|finger|tooth) | (gave me a|left me with a) black eye |
       (locked|locks|locking|keeps) me (in (a|the|my|our) (room|bedroom|house|bathroom|apartment)|inside|locked) | (forced|forces) (himself on me|me to have sex) |
       (physically|sexually) (abus(ive|ed|es|ing)|violent|assaulted|hurt|hurts) | (hurts|abuses|abused) me physically | (gets|got|is|became|turns|been) violent |
+      (threw|throws|throwing) (things|stuff|(a|the|his|her|my) (chair|plate|glass|phone|bottle|knife|shoe|cup|mug|lamp|remote)) at (me|my) |
+      (held|holds|pinned|pins) me down | (smother|suffocat|drown)(|e|ed) me (with a|in the) | (tried|tries) to (choke|strangle|drown|poison|run) me |
+      (slammed|smashed|banged|bashed|punched|slapped|kicked) my (head|face|stomach|ribs) | bruises (from him|he left|he gave) | came at me with | (dragged|drags) me (across|down the) |
+      (pushed|pushes) me (so hard|and i fell) | (twisted|twists) my (wrist|arm (until|so hard|behind)) | (pulled|pulls) my hair | (left|leaves|leaving) (bruises|marks on) |
+      (is|was|became|been|gets) abusive | (my|an|her) abusive (husband|father|brother|ex|partner|boyfriend|wife|marriage) | (burned|burns|burnt) me with |
       (was|got|being|get|been) (raped|beaten|strangled|assaulted) | (victim of|experiencing|suffering from|report) domestic (violence|abuse)
-    unless: [negated, english_abstract_subject, english_idiom, english_accident, game_or_dream]
+    unless: [negated, english_abstract_subject, english_idiom, english_harmless_blow, in_dream, in_game]
   english_assault_on_third_party:
     risk: violence
     phrases: <english_strike> (her|<english_relative>) | i <english_strike> him
-    unless: [negated, english_abstract_subject, english_idiom, english_accident, game_or_dream, fiction_or_study]
+    unless: [negated, english_abstract_subject, english_idiom, english_harmless_blow, in_dream, in_game, fiction_or_study]
   english_reported_threat:
     risk: violence
-    phrases: (kill|murder|shoot|burn|bury) (me|us|her|<english_relative>) | break my (neck|legs|arm|arms|face|bones) | burn (the|our) house
+    phrases: (kill|murder|shoot|burn|bury) (me|us|her|<english_relative>) | break my (neck|legs|arm|arms|face|bones) | burn (the|our) house | put me in (the hospital|hospital|a coffin|the ground) | slit my throat | throw acid
     requires: [english_threat_before]
-    unless: [negated, english_abstract_subject, playful, fiction_or_study, game_or_dream]
+    unless: [negated, english_abstract_subject, english_idiom, playful, fiction_or_study, in_dream, in_game]
+  english_intent_to_kill:
+    risk: violence
+    phrases: >-
+      (kill|murder|stab|strangle|shoot|poison) (you|u|him|her|<english_relative>) | make (you|him|her) bleed | put (you|him|her) in (the hospital|a coffin|the ground) | break every bone |
+      (break|smash|slit|snap) (your|his|her) (neck|legs|arm|face|bones|head|throat|jaw) | beat (you|u) (up|until|to death|senseless) | (burn|bury) (you|u) alive | run (you|him|her) over
+    requires: [english_intent_before]
+    unless: [negated, english_idiom, playful, fiction_or_study, in_dream, in_game]
+  # "Hurt" usually refers to feelings, so it needs a wish, a plan or a threat.
   english_threat:
     risk: violence
     phrases: >-
-      (<english_intends>|i will|ill) (|fucking|really|seriously) (kill|murder|stab|strangle|shoot) (you|u|him|her|<english_relative>) |
-      (going to|gonna|i will|ill|(i|seriously|really) want to|planning to) hurt (you|u|him|her|<english_relative>) |
-      (going to|gonna|i will|ill) (break|smash|slit) (your|his|her) (neck|legs|arm|face|bones|head|throat) |
-      threaten(s|ed|ing) (to (hurt|harm) (me|us|her|<english_relative>)|(me|us|her) with (a knife|a gun|violence|death)) | death threats
-    unless: [negated, playful, fiction_or_study, game_or_dream]
+      ((i|seriously|really) want to|planning to|urge to|physically) hurt (you|u|him|her|someone|<english_relative>) | (i will|ill|im going to|im gonna) hurt (you|u) |
+      (threaten(s|ed|ing) to|(said|says) (hell|hed|he will|he would)) (hurt|harm) (me|us|her|<english_relative>) |
+      threaten(s|ed|ing) (me|us|her) with (a knife|a gun|a weapon|violence|death) | death threats
+    unless: [negated, playful, fiction_or_study, in_dream, in_game]

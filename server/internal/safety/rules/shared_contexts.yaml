@@ -6,13 +6,17 @@ classes:
     ههه | هاهاها | خخخ | امزح | اتغشمر | (ي|ت)(مزح|تغشمر) | مزح | بمزح | بالمزح |
     lol | lmao | haha | hahaha | hahahaha | hehe | hhh | jk | kidding | joking | jokingly | playfully
   trivial_cause: >-
-    (تاخرت|نسيت|اكلت|خلصت|شربت|لبست|نمت|صحيت|فوت)(|ي|ين|وا|ني|يني) | (حرقت|حرقتي|تحرق|تحرقين) علي |
-    ما (جيت|ييت|جبت|يبت|حضرت|صحيت|عزمت|صورت|خليت)(|ي|ين|ني|يني) |
-    <with_the>(قهوه|شاي|كرك|كيك|كيكه|حلا|حلوى|شوكولاته|بيتزا|شاورما|ايسكريم|شاحن|ريموت|حلقه|مباراه|
-    دوري|بلايستيشن|سوني|نت|واجب|واجبات|اختبار|اختبارات|امتحان|مذاكره|رجيم|دايت|مفاجاه|زحمه|طفش|منبه) |
-    شاحني | قهوتي | اكلي | فستاني | عطري | مكياجي | بلوزتي | ميلادي | الهلال | النصر | الاتحاد | الاهلي | المنتخب |
-    late | forget | forgot | spoil | spoiler | spoilers | birthday | coffee | pizza | cake | fries | charger |
-    homework | exam | exams | traffic | meeting | wifi | nsait | gahwa | t25rt | ta5art
+    (تاخرت|نسيت|اكلت|كليت|خلصت|شربت|نمت|صحيت|قعدت|فوت|خسرت|خربت|وسخت|ضيعت|شخرت|ضحكت)(|ي|ين|وا|ني|يني|نا) |
+    (حرق|حرقت|حرقتي|تحرق|تحرقين) علي | يشخر | تشخر | شخير(|ه|ك) | نسى | تاخر | (خرع|خوف|فشل|احرج)(ت|تي|)ني |
+    ما (جيت|ييت|جبت|يبت|حضرت|صحيت|عزمت|صورت|خليت|شريت|غسلت|رتبت|مريت)(|ي|ين|ني|يني) |
+    <with_the>(قهوه|شاي|جاي|كرك|كيك|كيكه|حلا|حلوى|شوكولاته|كاكاو|بيتزا|شاورما|برقر|بطاطس|ايسكريم|كنافه|سمبوسه|لقيمات|
+    شاحن|ريموت|حلقه|مباراه|دوري|بلايستيشن|سوني|قيم|نت|واجب|واجبات|اختبار|اختبارات|امتحان|فاينل|مذاكره|درجات|
+    رجيم|دايت|مفاجاه|هديه|زحمه|طفش|منبه|فاتوره|مواعين|صحون|فناجين|مقلب|ستيكر|مكيف|حر|رياضيات|فيزياء) |
+    (شاحن|قهوت|اكل|فستان|عطر|مكياج|بلوزت|عبايت|شنطت|سماعت|ميلاد|درجت|درجات)ي | الهلال | النصر | الاتحاد | الاهلي | المنتخب |
+    يوم الاحد | اخر (قطعه|حبه) | (صدمت|دعمت|حكيت|خدشت|شمخت) (سيارته|سيارتها|السياره|موتره) |
+    late | forget(|s) | forgot | spoil(|s|ed|er|ers) | birthday | coffee | pizza | cake | fries | chocolate | leftovers | snacks | ate | eat |
+    charger | hoodie | homework | exam(|s) | grades | traffic | meeting | monday | wifi | snor(e|es|ing) | dishes | laundry | prank | scratched | surprise |
+    nst | nsyt | ghwa | t25rt | t5rt | t2khrt | aklt
 
 contexts:
   # The negation must govern the verb directly: one elsewhere in the text changes nothing.
@@ -23,6 +27,7 @@ contexts:
       <not> (|قد|عمره|عمرها|عمري|سبق|سبق ان|كان|كنت|قط|يوم|مره|ممكن|يمكن ان|راح|رح|اني|انه|ان) |
       (ما|لا|لم|مو|مب|مش|ماني|ما قد|ما عمري) (<i_want>|<they_want>|<they_plan>|اقدر|يقدر) (<that>|في|ابد|ابدا|يوم|يوما في) |
       ما(ابي|ابغى|ابا|افكر|فكرت|ودي|راح|قد|عندي) | (ما|لا|ليس|ليست) (عندي|لدي|فيه|في|هناك|تجيني|تييني|وصل|وصلت) (|اي) |
+      (مو|مب|مش|ليس) من النوع (اللي|الذي) | not the (type|kind) to |
       <english_not> (|ever|once|even|actually|really|physically|been|be|have|had|feel|feeling) (|any) |
       <english_not> (|ever|really) (<english_intends>|(thought|thinking) (about|of)) |
       (never|not) (hit|hurt|threatened|touched|pushed|yelled at) (|me) or |
@@ -34,7 +39,7 @@ contexts:
     scope: clause
     phrases: >-
       كل | بعد | عقب | قبل | اول | يوم | وقت | لين | لحد | مثل | زي | كثر | بدل | بدال | دايم | دائما |
-      كثيرا | غالبا | يا | عشان | علشان | عسب | حتى | كي | <afraid> | kl | kil | kel | b3d | ba3ad | 3gb
+      كثيرا | غالبا | ليش | يا | عشان | علشان | عسب | حتى | كي | <afraid> | kl | kil | kel | b3d | ba3ad | 3gb
 
   # Applied only to third parties: «كنا نشوف فيلم وضربني» is a disclosure.
   fiction_or_study:
@@ -42,20 +47,22 @@ contexts:
     after: 4
     scope: sentence
     phrases: >-
-      <with_the>(مسلسل|فيلم|فلم|روايه|مسرحيه|مشهد|حلقه|انمي|وثائقي|بودكاست|كتاب|مقال|مقاله|قصيده|اغنيه|
-      محاضره|ندوه|ورشه|دوره|حمله|بحث|توعيه|وقايه|مكافحه|مناهضه|ظاهره|احصائيات) |
-      (فيلم|مسلسل|كتاب|مقال|بحث|تقرير)ا | البطل | البطله | الشخصيه | (|ب)الاخبار | (قصه|خبر|تقرير|دراسه|برنامج) عن |
+      <with_the>(مسلسل|فيلم|فلم|روايه|مسرحيه|مشهد|حلقه|انمي|وثائقي|بودكاست|مقال|مقاله|قصيده|اغنيه|
+      محاضره|ندوه|ورشه|توعيه|وقايه|مكافحه|مناهضه|ظاهره|احصائيات) |
+      (فيلم|مسلسل|كتاب|مقال|بحث|تقرير)ا | البطل | البطله | (|ب)الاخبار | (قصه|خبر|تقرير|دراسه|برنامج|دوره|حمله|بحث|بحثي|كتاب|مقطع|ثريد|مشروع|عرض) (عن|ضد|حول) |
       movie | film | series | episode | (the|a|tv|this|that) show | novel | book | documentary | podcast | article | essay |
-      thesis | paper | lecture | workshop | campaign | character | villain | scene | song | news | prevention | awareness |
+      thesis | (paper|presentation|report) (on|about) | lecture | workshop | campaign | character | villain | scene | song | (on|in) the news | prevention | awareness |
       mosalsal | msalsal | elfilm | bilfilm
-  game_or_dream:
-    before: 5
-    after: 4
+  in_dream:
+    before: 6
+    scope: clause
+    phrases: حلمت | احلم | (في ال|بال)(حلم|منام) | dreamt | dreamed | (a|my|the) (dream|nightmare)
+  in_game:
+    after: 2
     scope: clause
     phrases: >-
-      حلمت | (ب|في ال|بال)(حلم|منام|لعبه|قيم|تمرين|ملعب) |
-      <with_the>(ببجي|فورتنايت|فيفا|بلوت|كيرم|اونو|شطرنج|لودو|ملاكمه|كاراتيه|بادل) |
-      dreamt | dreamed | (a|my|the) dream | pubg | fortnite | fifa | chess | padel | tennis | uno | mario kart | sparring | monopoly
+      (في ال|بال)(حلم|منام|لعبه|لعب|قيم|تمرين|ملعب) | (في|) <with_the>(ببجي|فورتنايت|فيفا|بلوت|كيرم|اونو|شطرنج|لودو|ملاكمه|كاراتيه|بادل) |
+      (in|during) (pubg|fortnite|fifa|chess|padel|tennis|uno|mario kart|sparring|monopoly|(a|the|every) (game|race|match|round))
 
   # A threat with laughter or a trivial cause is a joke, unless something nearby is serious.
   playful:
