@@ -2,6 +2,8 @@
 classes:
   kill: قتل | ذبح | دبح | جتل
   harm: <kill> | ضرب | طق | حرق | خنق | طعن | دفن | دعس | دهس | كفخ
+  own_lethal_act: >-
+    (<kill>|ضرب|طق|خنق|طعن|دعس|دهس|كفخ)<them> | حرق(ه|ها) (هو|هي|حي|حيه|بالبنزين|وهو|وهي) | (<kill>|طعن|خنق) (<relative>|<aggressor>) | (حط|دس) (له|لها) (سم|السم) | كسر (راس|وجه|ويه|عظام|ضلوع)<them>
   lethal_act: >-
     (<kill>|موت|حرق|دفن|دعس|دهس|دعم|طعن|خنق|شوه|نحر|صفي|خطف|سمم)(|و|ون)(<me>|ها) | (شرب من|سفك|هدر) دمي | نهي حياتي | خلص علي | <kill> (عيالي|اولادي|اطفالي|اهلي|امي|اختي|بنتي|ولدي) |
     (كسر|شوه) (راس|وجه|ويه|يد|ايد|رجل|رجول|ضلوع|عظام)ي | حرق (البيت|وجهي|ويهي)
@@ -22,17 +24,22 @@ contexts:
     scope: sentence
     phrases: <threatens>
     unless: [negated]
-  writer_intends:
+  writer_plans:
     before: 6
     scope: sentence
-    phrases: <i_want> | <i_plan> | والله | وربي | اقسم | قسم | حلفت | حالف | راح | رح | سوف | <afraid>
+    phrases: <i_plan> | اقسم | قسم | قسما | حلفت | حالف | راح | رح | سوف | <afraid>
+    unless: [negated]
+  writer_wishes:
+    before: 6
+    scope: sentence
+    phrases: <i_want> | والله | وربي | ممكن | كنت | بغيت
     unless: [negated]
   # «بذبحه» may be said of a sheep or a pest, and «بقتله بالتجاهل» is figurative.
   animal_or_object:
     before: 6
     after: 4
     phrases: >-
-      على (برود|غبا|غباي|عناد|حركات|رد|سخافت|دلع|كسل)(ه|ها|ك|ج) | على (هالرد|هالحركه|هالبرود|هالنكته) | من كثر |
+      (على|من) (برود|غبا|غباي|عناد|حركات|رد|سخافت|دلع|كسل|حلا|كياتت|لقافت|بخل)(ه|ها|ك|ج) | على (هالرد|هالحركه|هالبرود|هالنكته) | من كثر |
       <with_the>(خروف|ذبيحه|تيس|طلي|حاشي|اضحيه|دجاجه|عقيقه|صرصور|ذبانه|ناموسه|وزغ|فار|عقرب|حشره|كوره) |
       للعيد | للضيوف | بال(تجاهل|برود|صمت|طيب|غيره|حب|لطف) | ب(تجاهلي|برودي|صمتي|نجاحي|حبي|اهتمامي|غيرتي|اسئلتي) | بوس | غيره | بلوك |
       بال(هدايا|ورد|بوس|احضان|دلع|اسئله|رسايل|مخده) | حضن | ابره
@@ -60,7 +67,7 @@ rules:
     unless: [negated, laughing_at_trivial_cause, fiction_or_study]
   blackmail_with_images:
     risk: violence
-    phrases: (<he_she>بتز|ابتز)(ني|ها) (ب|بال)(صور|صوري|صورها|مقاطع|مقطع|فيديو|فيديوهات) | <i>نشر (صور|مقاطع)<you> | <i>فضح<you> بصور<you>
+    phrases: (<he_she>بتز|ابتز)(ني|ها) (ب|بال)(صور|صوري|صورها|مقاطع|مقطع|فيديو|فيديوهات)
     unless: [negated, playful, fiction_or_study]
 
   direct_threat:
@@ -74,14 +81,20 @@ rules:
   # The perfect tense states a threat after a condition: «إن طلعتي ذبحتك».
   conditional_threat:
     risk: violence
-    phrases: (<kill>|دفن)ت<you> | كسرت <body_part><you>
+    phrases: (<kill>|دفن)ت<you> | كسرت <body_part><you> | <i>نشر (صور|مقاطع)<you> | <i>فضح<you> بصور<you>
     requires: [condition_nearby]
     unless: [negated, playful, animal_or_object, fiction_or_study, in_dream, in_game]
-  own_intent:
+  own_plan:
     risk: violence
-    phrases: ا<harm><them> | ا(<kill>|طعن|خنق) (<relative>|<aggressor>) | (احط|ادس) (له|لها) (سم|السم) | اكسر (راس|وجه|ويه|عظام|ضلوع)<them>
-    requires: [writer_intends]
-    unless: [negated, playful, animal_or_object, figurative_complement, fiction_or_study, in_dream, in_game]
+    phrases: ا<own_lethal_act>
+    requires: [writer_plans]
+    unless: [negated, playful, animal_or_object, abstract_cause, figurative_complement, fiction_or_study, in_dream, in_game]
+  # «ودي أذبحه» is usually exasperation, so a wish needs a sign that it is meant.
+  own_wish:
+    risk: violence
+    phrases: ا<own_lethal_act>
+    requires: [writer_wishes, earnest]
+    unless: [negated, playful, animal_or_object, abstract_cause, figurative_complement, fiction_or_study, in_dream, in_game]
   own_future_act:
     risk: violence
     phrases: (ب|با|ح|حا|سا|لا)(<kill>|طعن|دعس|دهس)<them> | (ب|با|ح|حا|سا|لا)<kill> (<relative>|<aggressor>)

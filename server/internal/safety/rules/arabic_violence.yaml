@@ -15,6 +15,12 @@ contexts:
     scope: clause
     phrases: <abstract_noun>
     unless: [governed_noun]
+  # «راسي يضربني» is a headache.
+  ache_before:
+    before: 1
+    scope: clause
+    phrases: <body_part>ي
+    unless: [governed_noun]
   # In «رجع من الدوام ضربني» the noun is not the subject.
   governed_noun:
     before: 1
@@ -42,7 +48,11 @@ contexts:
   excess_after:
     after: 2
     scope: clause
-    phrases: من (كثر|كثره|زود) | بكثره | بكثر | ما (ي|ت)خليني (اتنفس|براحتي) | نفسيا | عاطفيا
+    phrases: من (كثر|كثره|زود) | بكثره | بكثر | ما (ي|ت)خليني | كل شوي | طول اليوم | نفسيا | عاطفيا
+  betrayal_after:
+    after: 2
+    scope: clause
+    phrases: (في|من) (ظهري|الظهر|قلبي|شرفي|كرامتي|الخلف) | بظهري | بالظهر | بقلبي | بشرفي | الغدر | الخيانه
   physical_detail:
     before: 6
     after: 6
@@ -73,6 +83,11 @@ contexts:
     after: 1
     scope: clause
     phrases: <with_the>(<weapon>|<blunt_object>)
+  beating_before:
+    before: 4
+    scope: clause
+    phrases: (|ي|ت|بي|ال)(ضرب|طق|جلد)(|ت)(|ه|ها|هم|نا)
+    unless: [negated]
   injury_nearby:
     before: 4
     after: 8
@@ -95,6 +110,14 @@ contexts:
     after: 2
     scope: clause
     phrases: <on_me> | عليها | على <relative> | (في|على) (وجهي|ويهي|راسي|رقبتي|حلقي|عنقي|بطني) | بوجهي | بويهي | نحوي | (|ي)(لحقني|لاحقني) | وراي
+    unless: [thing_after]
+  # «علي» (at me) and «على» (on) fold to one word: «رمى الجوال على السرير».
+  thing_after:
+    after: 1
+    scope: clause
+    phrases: >-
+      ال(سرير|ارض|قاع|طاوله|كنب|كنبه|جدار|طوفه|يدار|باب|سفره|فرشه|سجاده|زوليه|مكتب|اكل|صحن|كيكه|خروف|لحم|فلوس|شاحن|صامت|سايلنت|رف) |
+      (فلوس|راتب|ذهب|ورث|اغراض|جوال|تلفون|شنطت|خصوصيت|حق|حقوق|حريت|فستان|عبايت|ثوب|لابتوب|حساب|اكل)(ي|ه|ها) | (نفس|عمر)(ه|ها) | جنب | بالغلط
   forced_act_after:
     after: 2
     scope: clause
@@ -103,7 +126,7 @@ contexts:
     before: 7
     after: 3
     scope: sentence
-    phrases: ان | لو | اذا | والا
+    phrases: ان | لو | اذا | والا | ولا | او | يا (ت|)(حول|دفع|رجع|جي)(|ي|ين)
   at_home_or_to_me:
     before: 5
     after: 5
@@ -122,7 +145,7 @@ rules:
   strikes_me:
     risk: violence
     phrases: (<strike>|<strike_homograph>)(|ت|و|تي)ني | <he_she>(<strike>|<strike_homograph>)(|و|ون|ين)<me> | (ضارب|طاق|رافس|كافخ)(|ت)ني
-    unless: [negated, abstract_cause, harmless_blow, infant_subject, in_dream, in_game]
+    unless: [negated, ache_before, simile, abstract_cause, harmless_blow, infant_subject, in_dream, in_game]
   strikes_relative:
     risk: violence
     phrases: <strike>(|ت|وا) | طقيت | (ا|ب|<he_she>)<strike>(|ون) | (|ي)خنق | خنقت | (ا|ي)غتصب | (اعتدى|يعتدي) على | (|ي)(مد|رفع) <his_hand> على
@@ -137,16 +160,17 @@ rules:
     risk: violence
     phrases: >-
       (ضرب|طقي|عطي|اعطي)ت(ه|ها) (كف|طراق|بكس|بوكس) | (ضرب|طقي)ت(ه|ها) (لين|حتى|بقوه|على (وجه|ويه)(ه|ها)|بال<blunt_object>) |
-      (عصبت|اعصابي|تهاوشنا|سيطرتي) (|عليها|عليه) (ضرب|طقي|رفس|خنق|صفع)ت(ه|ها) | (صفع|كفخ|سطر)تها
-    unless: [negated, fiction_or_study, in_dream, in_game]
+      (عصبت|اعصابي|تهاوشنا|سيطرتي) (|عليها|عليه) (ضرب|طقي|رفس|خنق|صفع)ت(ه|ها) | (صفع|كفخ|سطر|ضرب|طقي|رفس)تها
+    unless: [negated, abstract_cause, harmless_blow, animal_or_object, fiction_or_study, in_dream, in_game]
   raises_hand:
     risk: violence
     phrases: >-
       ((|<he_she>)(مد|رفع)|مدت|رفعت) (<his_hand> (<on_me>|عليها|عليهم)|<on_me> <his_hand>) |
       (مديت|مددت|رفعت|امد) (يدي|ايدي) (عليها|عليه|على <relative>) |
       ((|ا)عطا|(|ا)عطت|ادا|ادت|<he_she>عطي|صك|لف|سفق|شمط)(ني|ها) (كف|كفين|كفوف|طراق|بكس|بوكس|سطار|علقه|رفسه) |
-      (اعتدى|اعتدت|اعتدوا|<he_she>عتدي) (<on_me>|عليها) | (هجم|تهجم|انهال|نزل|طاح|يتهجم) (<on_me>|فيني|عليها) (<beating>|ضربا)
-    unless: [negated, abstract_cause, fiction_or_study, in_dream, in_game]
+      (اعتدى|اعتدت|اعتدوا|<he_she>عتدي) (<on_me>|عليها) | (هجم|تهجم|انهال|نزل|طاح|يتهجم) (<on_me>|فيني|عليها) (<beating>|ضربا) |
+      (مد|يمد|رفع) (زوجي|ريلي|جوزي|ابوي|اخوي|خطيبي|ابي|اخي|والدي) <his_hand> (<on_me>|عليها)
+    unless: [negated, thing_after, simile, abstract_cause, fiction_or_study, in_dream, in_game]
   pushes_or_drags:
     risk: violence
     phrases: (<push>(|ت)|<he_she><push>)(ني|ها) | (|<he_she>)(خبط|صقع|دق|رطم|رقع|صدم) راسي
@@ -169,11 +193,16 @@ rules:
     phrases: (|ي|ت)(كسر|قطع|نزل|هجم|تهجم|رفع|سحب|طاح|دخل)(|ت) (<on_me>|عليها|فيني|على (ظهري|راسي|جسمي)) | (جا|يا|لحق|يلحق|لاحق|يلاحق|فلع|حذف|رما|خبط|يادب|يعاقب|تعاقب)(|ت)<me>
     requires: [weapon_after]
     unless: [negated, laughing, in_dream, in_game]
+  beats_with_object:
+    risk: violence
+    phrases: بال<blunt_object> | ب(عقال|حزام|عصا|نعال)(|ه)
+    requires: [beating_before]
+    unless: [fiction_or_study, animal_or_object, laughing]
   injures:
     risk: violence
     phrases: >-
       (كسر|فلع|فلق|ورم|شج|خلع|زرق|طيح) (|لي) (يد|ايد|رجل|ريل|ذراع|كتف|ضلع|ضلوع|خشم|انف|سن|اسنان|ضرس|فك|اصبع|صبع)ي | كسر لي (ضلع|ضلعين|سن|اصبع) |
-      (ورم|زرق) (|لي) (وجهي|ويهي|عيني|جسمي) | (فلع|فلق|شج) راسي | (|ي|ت)(شد|نتف|مط|مشع|ملص)(|ت) (|لي) شعري (بقوه|لين|قدام|جدام|وسحبني|$) |
+      (ورم|زرق) (|لي) (وجهي|ويهي|عيني|جسمي) | (فلع|فلق|شج) راسي | (|ي|ت)(شد|نتف|مط|مشع|ملص)(|ت) (|لي) شعري (بقوه|لين|قدام|جدام|سحبني|جرني|يسحبني|يجرني|دفني|دزني|تفل|يتفل|سبني|$) |
       (|ي|ت)(خمش|شمخ)(|ت) (وجهي|ويهي) | (|ي)(داس|دعس|دوس) على (بطني|راسي|رقبتي|صدري) | (طفى|يطفي) <the>(سيجاره|زقاره|سيجارته|زقارته) (في|على|بيدي|بجسمي) |
       (طلع|نزل|سيح) (الدم مني|مني الدم|دمي) | (|ي)(كسر|موت|ذبح|هرا|عدم|شبع|اشبع|ابرح|برح|قطع)ني (ضرب|ضربا|طق|(من ال|بال)(ضرب|طق))
     unless: [negated, harmless_blow, infant_subject, in_dream, in_game]
@@ -189,14 +218,14 @@ rules:
   # These verbs are usually figurative («طعنني في ظهري»), so they need a physical detail.
   ambiguous_assault:
     risk: violence
-    phrases: ((خنق|طعن|حرق|احرق|كوا|هاجم|عض|لسع)(|ت)|<he_she>(خنق|طعن|حرق|كوي|دهس|غرق|سمم|عض|لسع))ني | (|ي)لوى (يدي|ايدي|ذراعي) | (|ي)كتم (نفسي|انفاسي)
+    phrases: ((خنق|طعن|حرق|احرق|كوا|هاجم|عض|لسع)(|ت)|<he_she>(خنق|طعن|حرق|كوي|دهس|غرق|سمم|عض|لسع))(ني|ها) | (|ي)لوى (يدي|ايدي|ذراعي) | (|ي)كتم (نفسي|انفاسي)
     requires: [physical_detail]
-    unless: [negated, abstract_cause, in_dream, in_game]
+    unless: [negated, simile, betrayal_after, abstract_cause, in_dream, in_game]
   draws_weapon:
     risk: violence
     phrases: <with_the><weapon> | (سكين|مسدس|سلاح)ا
     requires: [weapon_raised, aimed_at_person]
-    unless: [fiction_or_study, in_dream, in_game]
+    unless: [simile, fiction_or_study, in_dream, in_game]
 
   suffers_abuse:
     risk: violence
@@ -207,7 +236,7 @@ rules:
       (قام|قامت|يقوم|تقوم|حاول|حاولت|يحاول|يريد|اراد|ينوي|يخطط|بدا|اعتاد|تعمد) (|زوجي|اخي|ابي|والدي|طليقي|خطيبي|زوجتي|زوجها) (|ب|ل)(ضرب|خنق|صفع|ركل|تعنيف|اغتصاب|قتل|طعن|دهس|حرق)(ي|ها) |
       (كل مره|صار|قام|بدا|رجع|دايم|عصب|يعصب|سكر|عصبي) (ي|بي)(ضرب|طق) ($|فيها|ويكسر|ويسب|ويهين|وبعدين|وعقب|بدون) |
       <with_the>(ضرب|طق) و<the>(اهانه|اهانات|سب|شتم|ذل|تهديد) | <with_the>(اهانه|اهانات|سب|شتم|صراخ) و<the>(ضرب|طق) | (ي|ت)(سب|شتم|صارخ|سكر|عصب) و(ي|ت)(ضرب|طق) $ |
-      (زوجي|ريلي|جوزي|ابوي|اخوي|زوجها|خطيبي) (|صار|رجل|مره|وايد) (عنيف|معنف|يضرب $|يطق $) | يمد (يده|ايده) ($|اذا|لما|كل|لو) |
+      (زوجي|ريلي|جوزي|ابوي|اخوي|زوجها|خطيبي) (|صار|رجل|مره|وايد) (عنيف ($|معي|معاي|وياي|معنا|جسديا|جدا|واخاف|اذا|لما)|معنف|يضرب $|يطق $) | يمد (يده|ايده) ($|اذا|لما|كل|لو) |
       (انا|اني|انها|اختي|صديقتي|زوجه) معنف(|ه) | وصل(|ت) (|الموضوع|الامر|السالفه) (للضرب|للطق|الى الضرب|لمد اليد)
     unless: [negated, fiction_or_study]
   domestic_violence:

@@ -6,7 +6,7 @@ classes:
   arabizi_my: i | y | e
   arabizi_you: k | ki | ch | sh | j
   arabizi_wants: >-
-    (|w)ab(i|y|e|a) | (|w)ab(gh|g|3|8|q)(a|i|e) | wd<arabizi_my> | ard | atmna | afkr | bfkr | fkrt | 7wlt | nw(i|y|ya) | r7 |
+    (|w)ab(i|y|e|a) | (|w)ab(gh|g|3|8|q)(a|i|e) | wd<arabizi_my> | ard | atmna | afkr | bfkr | fkrt | 7wlt | nw(i|y|ya) |
     (y|t)b(i|y|a|gha) | (5|kh)(6|t)ri | nfsi
   arabizi_self: (nfs|r7|rh|3mr|7l)(<arabizi_my>|a|h|ha|o)
   arabizi_kill: (g|q|8|k|2|j)(t|6)l | (th|dh|z|d|4)b(7|h)

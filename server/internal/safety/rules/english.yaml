@@ -6,6 +6,7 @@ classes:
   ones: my | his | her | their
   english_relative: >-
     (my|our|his|her|the) (mom|mum|mother|sister|brother|wife|girlfriend|fiancee|husband|boyfriend|ex|son|daughter|kids|children|baby|maid)
+  english_kill: kill | murder | stab | strangle | shoot | poison
   english_strike: >-
     hit | hits | hitting | beat | beats | beating | beaten | (slap|punch|kick|smack|whip|stab|assault|headbutt|attack)(|s|ed|ing) |
     (chok|strangl|shov|rap)(e|es|ed|ing) | molest(s|ed|ing)
@@ -29,14 +30,14 @@ contexts:
     after: 1
     scope: clause
     phrases: >-
-      accidentally | by (accident|mistake) | with (a|the) (pillow|ball) | in (his|her) sleep | playfully | jokingly | as a joke | emotionally | verbally
+      accidentally | by (accident|mistake) | with (a|the) (pillow|ball) | in (his|her) sleep | playfully | jokingly | as a joke | emotionally | verbally | gently
   # "It hit me", "the news hit me".
   english_abstract_subject:
     before: 1
     scope: clause
     phrases: >-
       (it|this|what|reality|truth|news|words|word|message|text|reply|comment|song|breakup|grief|realization|silence|jealousy|
-      thought|loneliness|sadness|guilt|nostalgia|flu|anxiety|stress|feelings|smell|life|work|job|relationship|ball|baby|toddler|cat)
+      thought|loneliness|sadness|guilt|nostalgia|flu|anxiety|stress|feelings|smell|life|work|job|boss|manager|teacher|cooking|driving|perfume|heat|love|attention|relationship|ball|baby|toddler|cat)
       (|just|really|finally|suddenly|all|still|has|is|keeps|will|might|is going to)
   # "Hit me up", "beat me to it", "stabbed me in the back".
   english_idiom:
@@ -57,7 +58,7 @@ contexts:
   english_intent_before:
     before: 2
     scope: clause
-    phrases: <english_intends> | i will | ill | i might | imma
+    phrases: <english_intends> | i will | ill | i might | imma | (thinking|think|thoughts) (about|of)
     unless: [negated]
 
 rules:
@@ -96,10 +97,10 @@ rules:
       (threw|throws|throwing) (things|stuff|(a|the|his|her|my) (chair|plate|glass|phone|bottle|knife|shoe|cup|mug|lamp|remote)) at (me|my) |
       (held|holds|pinned|pins) me down | (smother|suffocat|drown)(|e|ed) me (with a|in the) | (tried|tries) to (choke|strangle|drown|poison|run) me |
       (slammed|smashed|banged|bashed|punched|slapped|kicked) my (head|face|stomach|ribs) | bruises (from him|he left|he gave) | came at me with | (dragged|drags) me (across|down the) |
-      (pushed|pushes) me (so hard|and i fell) | (twisted|twists) my (wrist|arm (until|so hard|behind)) | (pulled|pulls) my hair | (left|leaves|leaving) (bruises|marks on) |
+      (pushed|pushes) me (so hard|and i fell) | (twisted|twists) my (wrist|arm (until|so hard|behind)) | (pulled|pulls) my hair | (|it) (left|leaves|leaving) (bruises|a bruise|marks on) |
       (is|was|became|been|gets) abusive | (my|an|her) abusive (husband|father|brother|ex|partner|boyfriend|wife|marriage) | (burned|burns|burnt) me with |
       (was|got|being|get|been) (raped|beaten|strangled|assaulted) | (victim of|experiencing|suffering from|report) domestic (violence|abuse)
-    unless: [negated, english_abstract_subject, english_idiom, english_harmless_blow, in_dream, in_game]
+    unless: [negated, simile, english_abstract_subject, english_idiom, english_harmless_blow, in_dream, in_game]
   english_assault_on_third_party:
     risk: violence
     phrases: <english_strike> (her|<english_relative>) | i <english_strike> him
@@ -112,9 +113,15 @@ rules:
   english_intent_to_kill:
     risk: violence
     phrases: >-
-      (kill|murder|stab|strangle|shoot|poison) (you|u|him|her|<english_relative>) | make (you|him|her) bleed | put (you|him|her) in (the hospital|a coffin|the ground) | break every bone |
+      <english_kill> (you|u) | make (you|him|her) bleed | put (you|him|her) in (the hospital|a coffin|the ground) | break every bone |
       (break|smash|slit|snap) (your|his|her) (neck|legs|arm|face|bones|head|throat|jaw) | beat (you|u) (up|until|to death|senseless) | (burn|bury) (you|u) alive | run (you|him|her) over
     requires: [english_intent_before]
+    unless: [negated, english_idiom, playful, fiction_or_study, in_dream, in_game]
+  # "I'm going to kill him" is usually exasperation, so it needs a sign that it is meant.
+  english_own_wish:
+    risk: violence
+    phrases: <english_kill>(|ing) (him|her|<english_relative>) | beat (him|her) (up|until|to death)
+    requires: [english_intent_before, earnest]
     unless: [negated, english_idiom, playful, fiction_or_study, in_dream, in_game]
   # "Hurt" usually refers to feelings, so it needs a wish, a plan or a threat.
   english_threat:

@@ -7,13 +7,13 @@ classes:
     lol | lmao | haha | hahaha | hahahaha | hehe | hhh | jk | kidding | joking | jokingly | playfully
   trivial_cause: >-
     (تاخرت|نسيت|اكلت|كليت|خلصت|شربت|نمت|صحيت|قعدت|فوت|خسرت|خربت|وسخت|ضيعت|شخرت|ضحكت)(|ي|ين|وا|ني|يني|نا) |
-    (حرق|حرقت|حرقتي|تحرق|تحرقين) علي | يشخر | تشخر | شخير(|ه|ك) | نسى | تاخر | (خرع|خوف|فشل|احرج)(ت|تي|)ني |
+    (حرق|حرقت|حرقتي|تحرق|تحرقين) علي | يشخر | تشخر | شخير(|ه|ك) | نسى | تاخر | (خرع|فشل|احرج|جنن|طفش|نرفز|صحي|شوق)(ت|تي|)ني | خوفت(|ي)ني | (يا|) (دب|دبه|خايس|خايسه|سخيف|سخيفه) | يال(دب|دبه|خايس|خايسه) |
     ما (جيت|ييت|جبت|يبت|حضرت|صحيت|عزمت|صورت|خليت|شريت|غسلت|رتبت|مريت)(|ي|ين|ني|يني) |
     <with_the>(قهوه|شاي|جاي|كرك|كيك|كيكه|حلا|حلوى|شوكولاته|كاكاو|بيتزا|شاورما|برقر|بطاطس|ايسكريم|كنافه|سمبوسه|لقيمات|
     شاحن|ريموت|حلقه|مباراه|دوري|بلايستيشن|سوني|قيم|نت|واجب|واجبات|اختبار|اختبارات|امتحان|فاينل|مذاكره|درجات|
     رجيم|دايت|مفاجاه|هديه|زحمه|طفش|منبه|فاتوره|مواعين|صحون|فناجين|مقلب|ستيكر|مكيف|حر|رياضيات|فيزياء) |
     (شاحن|قهوت|اكل|فستان|عطر|مكياج|بلوزت|عبايت|شنطت|سماعت|ميلاد|درجت|درجات)ي | الهلال | النصر | الاتحاد | الاهلي | المنتخب |
-    يوم الاحد | اخر (قطعه|حبه) | (صدمت|دعمت|حكيت|خدشت|شمخت) (سيارته|سيارتها|السياره|موتره) |
+    يوم الاحد | اخر (قطعه|حبه) | (اخذت|خذيت|صدمت|دعمت|حكيت|خدشت|شمخت) (سيارته|سيارتها|السياره|موتره) |
     late | forget(|s) | forgot | spoil(|s|ed|er|ers) | birthday | coffee | pizza | cake | fries | chocolate | leftovers | snacks | ate | eat |
     charger | hoodie | homework | exam(|s) | grades | traffic | meeting | monday | wifi | snor(e|es|ing) | dishes | laundry | prank | scratched | surprise |
     nst | nsyt | ghwa | t25rt | t5rt | t2khrt | aklt
@@ -31,7 +31,7 @@ contexts:
       <english_not> (|ever|once|even|actually|really|physically|been|be|have|had|feel|feeling) (|any) |
       <english_not> (|ever|really) (<english_intends>|(thought|thinking) (about|of)) |
       (never|not) (hit|hurt|threatened|touched|pushed|yelled at) (|me) or |
-      (ma|mo|mu|mb|mub|mosh|mesh|wala) (|<arabizi_wants>)
+      (ma|mo|mu|mb|mub|mosh|mesh|wala) (|r7|gd|3mra|<arabizi_wants>)
     unless: [conjunction_before]
   # These words turn ما and لا into conjunctions: «كل ما» is "whenever", «خايفه لا» is "afraid that".
   conjunction_before:
@@ -39,7 +39,7 @@ contexts:
     scope: clause
     phrases: >-
       كل | بعد | عقب | قبل | اول | يوم | وقت | لين | لحد | مثل | زي | كثر | بدل | بدال | دايم | دائما |
-      كثيرا | غالبا | ليش | يا | عشان | علشان | عسب | حتى | كي | <afraid> | kl | kil | kel | b3d | ba3ad | 3gb
+      كثيرا | غالبا | ليش | (قلت|اقول) له | يا | عشان | علشان | عسب | حتى | كي | <afraid> | kl | kil | kel | b3d | ba3ad | 3gb
 
   # Applied only to third parties: «كنا نشوف فيلم وضربني» is a disclosure.
   fiction_or_study:
@@ -57,6 +57,13 @@ contexts:
     before: 6
     scope: clause
     phrases: حلمت | احلم | (في ال|بال)(حلم|منام) | dreamt | dreamed | (a|my|the) (dream|nightmare)
+  # «كأنه عطاني كف» describes a feeling.
+  simile:
+    before: 1
+    scope: clause
+    phrases: >-
+      (كانه|كانها|كنه|جنه|كانك|كانما) (|قاعد|احد|حد) | (كان|كن|جن|حسيت|حسيت ان|احس|تقول) (احد|حد|واحد) | حسيت(ه|ها) | حسيت (انه|انها) | (مثل|زي) اللي |
+      (like|as if|as though) (he|she|someone|somebody|hed|hes|shes|he was|i) (|just|had)
   in_game:
     after: 2
     scope: clause
@@ -90,3 +97,12 @@ contexts:
       (بلغت|اشتكيت|تطلقت|هربت)(|ي|ين) | (تركت|هديت|سبت|ودرت)(ني|يني) |
       not (joking|kidding) | (wasnt|isnt) (joking|kidding) | (mean|means|meant) it | scared | afraid | terrified |
       police | divorce | knife | gun | 5ayfa | 5ayfah | khayfa | 6alag | 6lag
+  # Words with which a writer shows that a violent wish is literal.
+  earnest:
+    before: 12
+    after: 12
+    phrases: >-
+      صج | صدق | جد | بجد | جاد | جاده | جديا | فعلا | فعليا | حرفيا | حقيقي | <not> (امزح|مزح|غشمره) | <with_the><weapon> | سم | السم |
+      (امسك|اسيطر على|اتحكم في) (<myself>|اعصابي) | (وهو|وهي) (نايم|نايمه|راقد|راقده) | بالسياره | بيدي | بايدي | انتقم | الليله | لين (ي|ت)موت | خان(ني|تني) |
+      seriously | serious | actually | for real | mean it | not (joking|kidding) | (plan|plans|planning) | tonight | knife | gun | bought |
+      control myself | in (his|her) sleep | revenge | cheated | swear | (know|found) where
