@@ -1,0 +1,110 @@
+// Package config reads the server's settings from environment variables.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"net/url"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+)
+
+// Config holds every setting. docs/configuration.md describes them.
+type Config struct {
+	HTTPAddress      string        `env:"HTTP_ADDRESS" envDefault:":8080"`
+	PublicBaseURL    string        `env:"PUBLIC_BASE_URL,notEmpty"`
+	TrustedProxies   []string      `env:"TRUSTED_PROXIES"`
+	DatabaseURL      string        `env:"DATABASE_URL,notEmpty"`
+	DatabasePoolSize int           `env:"DATABASE_POOL_SIZE" envDefault:"20"`
+	RedisURL         string        `env:"REDIS_URL,notEmpty"`
+	RedisNamespace   string        `env:"REDIS_NAMESPACE" envDefault:"lammah"`
+	SweepInterval    time.Duration `env:"SWEEP_INTERVAL" envDefault:"5s"`
+	Secrets          Secrets
+	LLM              LLM         `envPrefix:"LLM_"`
+	SMTP             SMTP        `envPrefix:"SMTP_"`
+	PushGateway      PushGateway `envPrefix:"PUSH_GATEWAY_"`
+}
+
+// LLM configures the OpenAI-compatible endpoint.
+type LLM struct {
+	BaseURL        string   `env:"BASE_URL,notEmpty"`
+	Model          string   `env:"MODEL,notEmpty"`
+	APIKey         string   `env:"API_KEY"`
+	Concurrency    int      `env:"CONCURRENCY" envDefault:"16"`
+	MaxTokens      int      `env:"MAX_TOKENS" envDefault:"4096"`
+	MaxTokensField string   `env:"MAX_TOKENS_FIELD" envDefault:"max_completion_tokens"`
+	Temperature    *float64 `env:"TEMPERATURE"`
+	SendStoreFalse bool     `env:"SEND_STORE_FALSE"`
+}
+
+// SMTP configures the mail server that delivers sign-in codes.
+type SMTP struct {
+	Host     string `env:"HOST,notEmpty"`
+	Port     int    `env:"PORT" envDefault:"587"`
+	Security string `env:"SECURITY" envDefault:"starttls"`
+	Username string `env:"USERNAME"`
+	Password string `env:"PASSWORD"`
+	From     string `env:"FROM,notEmpty"`
+}
+
+// PushGateway configures the optional endpoint that delivers push notifications.
+type PushGateway struct {
+	URL   string `env:"URL"`
+	Token string `env:"TOKEN"`
+}
+
+// Load parses and validates variables. The error names each invalid variable and holds no secret.
+func Load(variables map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: variables})
+	if err == nil {
+		err = config.validate()
+	}
+	if err != nil {
+		return Config{}, fmt.Errorf("load configuration: %w", err)
+	}
+	config.PublicBaseURL = strings.TrimRight(config.PublicBaseURL, "/")
+	return config, nil
+}
+
+func (c Config) validate() error {
+	return errors.Join(
+		c.Secrets.validate(),
+		validateHTTPURL("PUBLIC_BASE_URL", c.PublicBaseURL),
+		validateHTTPURL("LLM_BASE_URL", c.LLM.BaseURL),
+		validateHTTPURL("PUSH_GATEWAY_URL", c.PushGateway.URL),
+		validatePositive("DATABASE_POOL_SIZE", c.DatabasePoolSize),
+		validatePositive("SWEEP_INTERVAL", c.SweepInterval),
+		validatePositive("LLM_CONCURRENCY", c.LLM.Concurrency),
+		validatePositive("LLM_MAX_TOKENS", c.LLM.MaxTokens),
+		validateChoice("LLM_MAX_TOKENS_FIELD", c.LLM.MaxTokensField, "max_completion_tokens", "max_tokens"),
+		validateChoice("SMTP_SECURITY", c.SMTP.Security, "starttls", "tls", "none"),
+	)
+}
+
+func validateHTTPURL(name, value string) error {
+	if value == "" {
+		return nil
+	}
+	parsed, err := url.Parse(value)
+	if err != nil || parsed.Host == "" || (parsed.Scheme != "http" && parsed.Scheme != "https") {
+		return fmt.Errorf("%s is not an absolute http or https URL", name)
+	}
+	return nil
+}
+
+func validatePositive[Number int | time.Duration](name string, value Number) error {
+	if value <= 0 {
+		return fmt.Errorf("%s is %v, expected a positive value", name, value)
+	}
+	return nil
+}
+
+func validateChoice(name, value string, choices ...string) error {
+	if !slices.Contains(choices, value) {
+		return fmt.Errorf("%s is %q, expected one of %v", name, value, choices)
+	}
+	return nil
+}
