@@ -1,0 +1,127 @@
+// Package analysis turns conversations into validated model results. Instructions live in
+// prompts/, response schemas in schemas/, and user content is sent only as a JSON user message.
+package analysis
+
+import (
+	"cmp"
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+
+	"lammah/internal/llm"
+	"lammah/internal/model"
+	"lammah/internal/safety"
+)
+
+// The errors of an analysis, besides those of package llm.
+var (
+	ErrInvalidResponse = errors.New("model response is invalid")
+	ErrNoEvidence      = errors.New("model response has no verbatim quote")
+)
+
+// LanguageModel completes one structured request.
+type LanguageModel interface {
+	Complete(ctx context.Context, request llm.Request) (llm.Response, error)
+}
+
+// Analyzer runs the prompts against a LanguageModel.
+type Analyzer struct {
+	languageModel LanguageModel
+}
+
+// NewAnalyzer builds an Analyzer.
+func NewAnalyzer(languageModel LanguageModel) *Analyzer {
+	return &Analyzer{languageModel: languageModel}
+}
+
+// Profile is what a prompt knows of the two people. It holds no name or email address.
+type Profile struct {
+	MeGender         model.GrammaticalGender `json:"meGender"`
+	ThemGender       model.GrammaticalGender `json:"themGender,omitempty"`
+	RelationshipType model.RelationshipType  `json:"relationshipType,omitempty"`
+	MemorySummary    string                  `json:"memory,omitempty"`
+}
+
+// NewProfile describes user and relationship, which may be the zero value.
+func NewProfile(user model.User, relationship model.Relationship) Profile {
+	return Profile{
+		MeGender:         user.GrammaticalGender,
+		ThemGender:       relationship.GrammaticalGender,
+		RelationshipType: relationship.Type,
+		MemorySummary:    relationship.MemorySummary,
+	}
+}
+
+// Result is advice in Value, or a SupportRisk when a support message replaces it.
+type Result[Value any] struct {
+	SupportRisk safety.Risk
+	Value       Value
+}
+
+// NeedsSupport reports whether a support message replaces the advice.
+func (r Result[Value]) NeedsSupport() bool {
+	return r.SupportRisk != ""
+}
+
+// riskFlag is the safety field of a response.
+type riskFlag struct {
+	Risk safety.Risk `json:"risk"`
+}
+
+func (f riskFlag) validate() error {
+	if f.Risk != safety.RiskNone && f.Risk != safety.RiskSelfHarm && f.Risk != safety.RiskViolence {
+		return fmt.Errorf("%w: risk is not none, self_harm or violence", ErrInvalidResponse)
+	}
+	return nil
+}
+
+// generate calls the model and converts its content with parse. An unusable response gets one
+// more attempt, whose prompt names the fault.
+func generate[Value any](ctx context.Context, analyzer *Analyzer, call modelCall, parse func(content string) (Value, error)) (Value, error) {
+	runAttempt := func() (value Value, err error) {
+		request, err := call.buildRequest()
+		if err != nil {
+			return value, err
+		}
+		response, err := analyzer.languageModel.Complete(ctx, request)
+		if err != nil {
+			return value, err
+		}
+		return parse(response.Content)
+	}
+	value, err := runAttempt()
+	if errors.Is(err, ErrInvalidResponse) || errors.Is(err, ErrNoEvidence) || errors.Is(err, llm.ErrIncomplete) {
+		call.PreviousError = err
+		return runAttempt()
+	}
+	return value, err
+}
+
+// generateAdvice reads the risk flag before anything else, so that a flagged response needs no
+// other valid field.
+func generateAdvice[Response, Value any](ctx context.Context, analyzer *Analyzer, call modelCall, convert func(Response) (Value, error)) (Result[Value], error) {
+	return generate(ctx, analyzer, call, func(content string) (result Result[Value], err error) {
+		flag, err := decodeResponse[riskFlag](content)
+		if err = cmp.Or(err, flag.validate()); err != nil {
+			return result, err
+		}
+		if flag.Risk != safety.RiskNone {
+			return Result[Value]{SupportRisk: flag.Risk}, nil
+		}
+		response, err := decodeResponse[Response](content)
+		if err != nil {
+			return result, err
+		}
+		result.Value, err = convert(response)
+		return result, err
+	})
+}
+
+// decodeResponse drops the decoder's message, which can quote the content.
+func decodeResponse[Response any](content string) (response Response, err error) {
+	if json.Unmarshal([]byte(content), &response) != nil {
+		return response, fmt.Errorf("%w: content is not a JSON object of the schema", ErrInvalidResponse)
+	}
+	return response, nil
+}
