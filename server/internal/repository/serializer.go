@@ -1,0 +1,48 @@
+package repository
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"reflect"
+
+	"gorm.io/gorm/schema"
+
+	"lammah/internal/encryption"
+)
+
+// GORM's serializer registry is global, so each Store passes its keyring through the context.
+type keyringContextKey struct{}
+
+// encryptedSerializer stores a field tagged `gorm:"serializer:encrypted"` as encrypted JSON.
+// Empty values are encrypted too, and NULL reads as the zero value.
+type encryptedSerializer struct{}
+
+func init() {
+	schema.RegisterSerializer("encrypted", encryptedSerializer{})
+}
+
+func getKeyring(ctx context.Context) *encryption.Keyring {
+	return ctx.Value(keyringContextKey{}).(*encryption.Keyring)
+}
+
+func (encryptedSerializer) Value(ctx context.Context, field *schema.Field, _ reflect.Value, fieldValue any) (any, error) {
+	plaintext, err := json.Marshal(fieldValue)
+	if err != nil {
+		return nil, fmt.Errorf("encode column %s: %w", field.DBName, err)
+	}
+	return getKeyring(ctx).Encrypt(plaintext), nil
+}
+
+func (encryptedSerializer) Scan(ctx context.Context, field *schema.Field, row reflect.Value, columnValue any) error {
+	target := field.ReflectValueOf(ctx, row)
+	target.SetZero()
+	if columnValue == nil {
+		return nil
+	}
+	plaintext, err := getKeyring(ctx).Decrypt(columnValue.([]byte))
+	if err != nil {
+		return fmt.Errorf("read column %s: %w", field.DBName, err)
+	}
+	return json.Unmarshal(plaintext, target.Addr().Interface())
+}
