@@ -1,0 +1,91 @@
+// Command lammah is the production server.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+
+	"lammah/internal/app"
+	"lammah/internal/config"
+	"lammah/internal/llm"
+	"lammah/internal/mail"
+	"lammah/internal/push"
+)
+
+const usage = `Usage: lammah <command>
+
+  serve    Answer HTTP requests
+  worker   Run background jobs
+  migrate  Apply pending database migrations
+`
+
+type command func(ctx context.Context, application *app.App, config config.Config) error
+
+var commands = map[string]command{"serve": serveRequests, "worker": runWorker, "migrate": applyMigrations}
+
+func main() {
+	if len(os.Args) != 2 || commands[os.Args[1]] == nil {
+		fmt.Fprint(os.Stderr, usage)
+		os.Exit(2)
+	}
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
+	if err := runCommand(commands[os.Args[1]], logger); err != nil {
+		logger.Error("command failed", "command", os.Args[1], "error", err)
+		os.Exit(1)
+	}
+}
+
+func runCommand(run command, logger *slog.Logger) error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+	config, err := config.Load(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	dependencies, err := createDependencies(config, logger)
+	if err != nil {
+		return err
+	}
+	application, err := app.New(config, dependencies)
+	if err != nil {
+		return err
+	}
+	defer application.Close()
+	return run(ctx, application, config)
+}
+
+func createDependencies(config config.Config, logger *slog.Logger) (app.Dependencies, error) {
+	mailSender, err := mail.NewSender(config.SMTP)
+	if err != nil {
+		return app.Dependencies{}, err
+	}
+	dependencies := app.Dependencies{Logger: logger, GetTime: time.Now, LanguageModel: llm.NewClient(config.LLM), MailSender: mailSender}
+	if config.PushGateway.URL != "" {
+		dependencies.PushSender = push.NewGateway(config.PushGateway)
+	}
+	return dependencies, nil
+}
+
+func serveRequests(ctx context.Context, application *app.App, config config.Config) error {
+	listener, err := net.Listen("tcp", config.HTTPAddress)
+	if err != nil {
+		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
+	}
+	return application.Serve(ctx, listener)
+}
+
+func runWorker(ctx context.Context, application *app.App, _ config.Config) error {
+	return application.RunWorker(ctx)
+}
+
+func applyMigrations(ctx context.Context, application *app.App, _ config.Config) error {
+	return application.Store.ApplyMigrations(ctx)
+}

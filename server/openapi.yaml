@@ -1,0 +1,845 @@
+openapi: 3.0.3
+info:
+  title: Lammah API
+  version: 1.0.0
+  description: |
+    Lengths count Unicode code points. An optional property without a value is omitted.
+    Another user's resource is a 404. A request body is limited to 64 KiB unless its operation
+    sets `x-max-body-bytes`.
+
+    `GET /events` upgrades to a WebSocket. The client sends `{"token": "<JWT>"}` first and then
+    receives `{"topic", "id"}` events that name what to refetch, starting with the topic `connected`.
+servers:
+  - url: /api/v1
+security:
+  - bearerAuth: []
+
+paths:
+  # Authentication
+  /auth/codes:
+    post:
+      operationId: requestSignInCode
+      summary: Email a six-digit code. The response is the same for known and unknown addresses.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/SignInCodeInput" }
+      responses:
+        "204": { description: The code was sent. }
+        default: { $ref: "#/components/responses/Error" }
+  /auth/sessions:
+    post:
+      operationId: verifySignInCode
+      summary: Exchange a code for a token, creating the account on first use.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/SignInInput" }
+      responses:
+        "201":
+          description: The new auth session.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/SignInResult" }
+        default: { $ref: "#/components/responses/Error" }
+  /auth/session:
+    delete:
+      operationId: deleteAuthSession
+      summary: Revoke the calling token.
+      responses:
+        "204": { description: The token was revoked. }
+        default: { $ref: "#/components/responses/Error" }
+  /auth/session/token:
+    post:
+      operationId: renewToken
+      summary: Extend the auth session by 90 days.
+      responses:
+        "200":
+          description: The new token.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/RenewedToken" }
+        default: { $ref: "#/components/responses/Error" }
+  /auth/session/push-token:
+    put:
+      operationId: setPushToken
+      summary: Store this device's push token.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/PushToken" }
+      responses:
+        "204": { description: The token was stored. }
+        default: { $ref: "#/components/responses/Error" }
+
+  # Account
+  /me:
+    get:
+      operationId: getUser
+      responses:
+        "200":
+          description: The signed-in user.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/User" }
+        default: { $ref: "#/components/responses/Error" }
+    patch:
+      operationId: updateUser
+      summary: Change settings. Withdrawing consent cancels running analyses and erases all memory.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/UserUpdate" }
+      responses:
+        "200":
+          description: The updated user.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/User" }
+        default: { $ref: "#/components/responses/Error" }
+  /me/quota:
+    get:
+      operationId: getQuota
+      responses:
+        "200":
+          description: Today's remaining counts and both plans' limits.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Quota" }
+        default: { $ref: "#/components/responses/Error" }
+
+  # Relationships
+  /relationships:
+    get:
+      operationId: listRelationships
+      summary: List relationships, most recently active first.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/RelationshipPage" }
+        default: { $ref: "#/components/responses/Error" }
+    post:
+      operationId: createRelationship
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/RelationshipInput" }
+      responses:
+        "201":
+          description: The new relationship.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Relationship" }
+        default: { $ref: "#/components/responses/Error" }
+  /relationships/{relationshipId}:
+    parameters:
+      - $ref: "#/components/parameters/RelationshipId"
+    put:
+      operationId: updateRelationship
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/RelationshipInput" }
+      responses:
+        "200":
+          description: The updated relationship.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Relationship" }
+        default: { $ref: "#/components/responses/Error" }
+    delete:
+      operationId: deleteRelationship
+      responses:
+        "204": { description: The relationship and everything in it were deleted. }
+        default: { $ref: "#/components/responses/Error" }
+  /relationships/{relationshipId}/memory:
+    parameters:
+      - $ref: "#/components/parameters/RelationshipId"
+    get:
+      operationId: getMemory
+      responses:
+        "200":
+          description: The summary that later prompts receive.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Memory" }
+        default: { $ref: "#/components/responses/Error" }
+    delete:
+      operationId: eraseMemory
+      responses:
+        "204": { description: The summary was erased. Earlier sessions never feed it again. }
+        default: { $ref: "#/components/responses/Error" }
+
+  # Readings
+  /relationships/{relationshipId}/messages:
+    parameters:
+      - $ref: "#/components/parameters/RelationshipId"
+    post:
+      operationId: createMessage
+      summary: Submit a situation and get its reading or a support message. Costs one reply.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/MessageInput" }
+      responses:
+        "201":
+          description: The stored message and its answer.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Exchange" }
+        default: { $ref: "#/components/responses/Error" }
+  /messages/{messageId}:
+    parameters:
+      - $ref: "#/components/parameters/MessageId"
+    delete:
+      operationId: deleteMessage
+      summary: Delete a user message with its answer, given the ID of either.
+      responses:
+        "204": { description: Both messages were deleted and the memory is being rebuilt. }
+        default: { $ref: "#/components/responses/Error" }
+  /messages/{messageId}/regenerations:
+    parameters:
+      - $ref: "#/components/parameters/MessageId"
+    post:
+      operationId: regenerateReading
+      summary: Replace the reading of an assistant message. Costs one reply.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/RegenerationInput" }
+      responses:
+        "201":
+          description: The user message and its new answer.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Exchange" }
+        default: { $ref: "#/components/responses/Error" }
+
+  # Sessions
+  /relationships/{relationshipId}/sessions:
+    parameters:
+      - $ref: "#/components/parameters/RelationshipId"
+    get:
+      operationId: listSessions
+      summary: List sessions, newest first.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/SessionPage" }
+        default: { $ref: "#/components/responses/Error" }
+  /sessions/{sessionId}:
+    parameters:
+      - $ref: "#/components/parameters/SessionId"
+    get:
+      operationId: getSession
+      responses:
+        "200":
+          description: The session.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Session" }
+        default: { $ref: "#/components/responses/Error" }
+    delete:
+      operationId: deleteSession
+      responses:
+        "204": { description: The session was deleted and the memory is being rebuilt. }
+        default: { $ref: "#/components/responses/Error" }
+  /sessions/{sessionId}/messages:
+    parameters:
+      - $ref: "#/components/parameters/SessionId"
+    get:
+      operationId: listMessages
+      summary: List messages, newest first.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/MessagePage" }
+        default: { $ref: "#/components/responses/Error" }
+
+  # Follow-ups
+  /follow-ups:
+    get:
+      operationId: listFollowUps
+      summary: List pending follow-ups, at most one a relationship, earliest first.
+      responses:
+        "200":
+          description: The pending follow-ups.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/FollowUpList" }
+        default: { $ref: "#/components/responses/Error" }
+  /sessions/{sessionId}/outcome:
+    parameters:
+      - $ref: "#/components/parameters/SessionId"
+    put:
+      operationId: setOutcome
+      summary: Record what happened and close the session.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/OutcomeInput" }
+      responses:
+        "200":
+          description: The outcome was stored.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/OutcomeResult" }
+        default: { $ref: "#/components/responses/Error" }
+  /sessions/{sessionId}/follow-up:
+    parameters:
+      - $ref: "#/components/parameters/SessionId"
+    delete:
+      operationId: dismissFollowUp
+      responses:
+        "204": { description: The session has no pending follow-up. }
+        default: { $ref: "#/components/responses/Error" }
+
+  # Imports
+  /relationships/{relationshipId}/imports:
+    parameters:
+      - $ref: "#/components/parameters/RelationshipId"
+    post:
+      operationId: createImport
+      summary: Upload a chat archive (docs/import-formats.md) and start its job. Costs one import.
+      x-max-body-bytes: 16777216
+      parameters:
+        - $ref: "#/components/parameters/RequestId"
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema: { type: string, format: binary }
+      responses:
+        "201":
+          description: The import, with its card.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ChatImport" }
+        default: { $ref: "#/components/responses/Error" }
+  /imports:
+    get:
+      operationId: listImports
+      summary: List imports, newest first.
+      parameters:
+        - { name: relationshipId, in: query, schema: { type: string, format: uuid } }
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ChatImportPage" }
+        default: { $ref: "#/components/responses/Error" }
+  /imports/{importId}:
+    parameters:
+      - $ref: "#/components/parameters/ImportId"
+    get:
+      operationId: getImport
+      responses:
+        "200":
+          description: The import.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ChatImport" }
+        default: { $ref: "#/components/responses/Error" }
+  /imports/{importId}/retries:
+    parameters:
+      - $ref: "#/components/parameters/ImportId"
+    post:
+      operationId: retryImport
+      summary: Resume a failed import from its checkpoints.
+      responses:
+        "200":
+          description: The import.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ChatImport" }
+        default: { $ref: "#/components/responses/Error" }
+
+  # Indicators
+  /relationships/{relationshipId}/indicators:
+    parameters:
+      - $ref: "#/components/parameters/RelationshipId"
+    get:
+      operationId: listIndicatorSnapshots
+      summary: List the last 10 snapshots, newest first.
+      responses:
+        "200":
+          description: The snapshots.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/IndicatorSnapshotList" }
+        default: { $ref: "#/components/responses/Error" }
+
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: { type: string, maxLength: 200 }
+    Limit:
+      name: limit
+      in: query
+      description: The page size, 20 when omitted.
+      schema: { type: integer, minimum: 1, maximum: 100 }
+    RequestId:
+      name: requestId
+      in: query
+      required: true
+      schema: { $ref: "#/components/schemas/IdempotencyKey" }
+    RelationshipId:
+      { name: relationshipId, in: path, required: true, schema: { type: string, format: uuid } }
+    SessionId: { name: sessionId, in: path, required: true, schema: { type: string, format: uuid } }
+    MessageId: { name: messageId, in: path, required: true, schema: { type: string, format: uuid } }
+    ImportId: { name: importId, in: path, required: true, schema: { type: string, format: uuid } }
+
+  responses:
+    Error:
+      description: The request failed.
+      content:
+        application/json:
+          schema: { $ref: "#/components/schemas/ErrorEnvelope" }
+
+  schemas:
+    # Shared
+    ErrorEnvelope:
+      type: object
+      required: [error]
+      properties:
+        error:
+          type: object
+          required: [code, message, details]
+          properties:
+            code: { $ref: "#/components/schemas/ErrorCode" }
+            message: { type: string, description: Technical English; not for display. }
+            details: { type: object, additionalProperties: true }
+    ErrorCode:
+      type: string
+      description: |
+        `quota_exceeded` (429) has `details.quotaKind` and `details.resetsAt`.
+        `rate_limited` (429) has `details.retryAfterSeconds`.
+      enum:
+        - analysis_cancelled
+        - code_expired
+        - consent_required
+        - content_filtered
+        - import_expired
+        - internal_error
+        - invalid_code
+        - invalid_email
+        - invalid_request
+        - mail_unavailable
+        - model_failed
+        - no_evidence
+        - not_found
+        - payload_too_large
+        - quota_exceeded
+        - rate_limited
+        - relationship_limit_reached
+        - single_participant
+        - unauthorized
+        - unsupported_format
+    IdempotencyKey:
+      type: string
+      format: uuid
+      description: Client-generated. A retry with the same value gets the stored or running result.
+    LocalDateTime:
+      type: string
+      description: Wall-clock time from a chat export, with no time zone.
+      pattern: '^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}$'
+    BirthDate:
+      type: string
+      description: A Gregorian date. In a request, the empty string clears it.
+      pattern: '^(\d{4}-\d{2}-\d{2})?$'
+    GrammaticalGender: { type: string, enum: [male, female] }
+    Author: { type: string, enum: [me, them] }
+    SupportRisk:
+      type: string
+      description: Present when a support message replaces the advice.
+      enum: [self_harm, violence]
+
+    # Authentication
+    SignInCodeInput:
+      type: object
+      additionalProperties: false
+      required: [email]
+      properties:
+        email: { type: string, maxLength: 254 }
+    SignInInput:
+      type: object
+      additionalProperties: false
+      required: [email, code, timeZone]
+      properties:
+        email: { type: string, maxLength: 254 }
+        code: { type: string, pattern: "^[0-9]{6}$" }
+        timeZone: { $ref: "#/components/schemas/TimeZone" }
+    SignInResult:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: "#/components/schemas/User" }
+    RenewedToken:
+      type: object
+      required: [token]
+      properties:
+        token: { type: string }
+    PushToken:
+      type: object
+      additionalProperties: false
+      required: [platform, token]
+      properties:
+        platform: { type: string, enum: [ios, android] }
+        token: { type: string, pattern: "^[!-~]{1,1000}$" }
+
+    # Account
+    TimeZone: { type: string, description: An IANA name., minLength: 1, maxLength: 64 }
+    Country:
+      type: string
+      description: Selects the helplines. Follows the time zone until the user sets it.
+      enum: [SA, AE, KW, QA, BH, OM, other]
+    User:
+      type: object
+      required:
+        [
+          id,
+          email,
+          locale,
+          timeZone,
+          country,
+          consentAnalysis,
+          notificationsOn,
+          widgetReady,
+          createdAt,
+        ]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        locale: { type: string }
+        timeZone: { $ref: "#/components/schemas/TimeZone" }
+        country: { $ref: "#/components/schemas/Country" }
+        grammaticalGender: { $ref: "#/components/schemas/GrammaticalGender" }
+        birthDate: { $ref: "#/components/schemas/BirthDate" }
+        consentAnalysis: { type: boolean }
+        consentAt: { type: string, format: date-time }
+        notificationsOn: { type: boolean }
+        widgetReady: { type: boolean }
+        createdAt: { type: string, format: date-time }
+    UserUpdate:
+      type: object
+      additionalProperties: false
+      properties:
+        timeZone: { $ref: "#/components/schemas/TimeZone" }
+        country: { $ref: "#/components/schemas/Country" }
+        grammaticalGender: { $ref: "#/components/schemas/GrammaticalGender" }
+        birthDate: { $ref: "#/components/schemas/BirthDate" }
+        consentAnalysis: { type: boolean }
+        notificationsOn: { type: boolean }
+        widgetReady: { type: boolean }
+    Plan: { type: string, enum: [free, plus_weekly, plus_monthly] }
+    QuotaCounts:
+      type: object
+      required: [replies, images, imports, reports]
+      properties:
+        replies: { type: integer }
+        images: { type: integer }
+        imports: { type: integer }
+        reports: { type: integer }
+        draftChecks: { type: integer, description: Omitted when unlimited. }
+    PlanLimits:
+      type: object
+      required: [daily, importMessageCount]
+      properties:
+        daily: { $ref: "#/components/schemas/QuotaCounts" }
+        importMessageCount: { type: integer }
+    Quota:
+      type: object
+      required: [plan, isPlus, remaining, resetsAt, freeLimits, plusLimits]
+      properties:
+        plan: { $ref: "#/components/schemas/Plan" }
+        planExpiresAt: { type: string, format: date-time }
+        isPlus: { type: boolean, description: True during a paid plan or an invite reward. }
+        plusExpiresAt: { type: string, format: date-time }
+        remaining: { $ref: "#/components/schemas/QuotaCounts" }
+        resetsAt: { type: string, format: date-time }
+        freeLimits: { $ref: "#/components/schemas/PlanLimits" }
+        plusLimits: { $ref: "#/components/schemas/PlanLimits" }
+
+    # Relationships
+    RelationshipType:
+      type: string
+      enum: [spouse, fiance, friend, sibling, mother, father, colleague, manager]
+    RelationshipInput:
+      type: object
+      additionalProperties: false
+      description: The types `mother` and `father` override `grammaticalGender`.
+      required: [name, type, grammaticalGender]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 40 }
+        type: { $ref: "#/components/schemas/RelationshipType" }
+        grammaticalGender: { $ref: "#/components/schemas/GrammaticalGender" }
+        birthDate: { $ref: "#/components/schemas/BirthDate" }
+    Relationship:
+      type: object
+      required: [id, name, type, grammaticalGender, createdAt, updatedAt]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        type: { $ref: "#/components/schemas/RelationshipType" }
+        grammaticalGender: { $ref: "#/components/schemas/GrammaticalGender" }
+        birthDate: { $ref: "#/components/schemas/BirthDate" }
+        currentSessionId: { type: string, format: uuid, description: The latest unclosed session. }
+        createdAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time, description: The last edit or message. }
+    RelationshipPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/Relationship" } }
+        nextCursor: { type: string }
+    Memory:
+      type: object
+      required: [memorySummary]
+      properties:
+        memorySummary: { type: string, maxLength: 2000 }
+
+    # Readings
+    HelpStyle: { type: string, enum: [vent, direct, what_to_do] }
+    MessageInput:
+      type: object
+      additionalProperties: false
+      required: [requestId, text, helpStyle]
+      properties:
+        requestId: { $ref: "#/components/schemas/IdempotencyKey" }
+        sessionId:
+          type: string
+          format: uuid
+          description: The session to continue. When omitted, closed or deleted, a new one starts.
+        text: { type: string, maxLength: 4000 }
+        helpStyle: { $ref: "#/components/schemas/HelpStyle" }
+    RegenerationInput:
+      type: object
+      additionalProperties: false
+      required: [requestId]
+      properties:
+        requestId: { $ref: "#/components/schemas/IdempotencyKey" }
+    ChatMessage:
+      type: object
+      required: [author, text]
+      properties:
+        author: { $ref: "#/components/schemas/Author" }
+        text: { type: string }
+        sentAt: { $ref: "#/components/schemas/LocalDateTime" }
+    QuoteContext:
+      type: object
+      description: The quoted message with up to two messages on each side.
+      required: [messages, quotedIndex]
+      properties:
+        messages: { type: array, items: { $ref: "#/components/schemas/ChatMessage" } }
+        quotedIndex: { type: integer }
+    Evidence:
+      type: object
+      required: [quote, author, source]
+      properties:
+        quote: { type: string, description: A substring of one source message. }
+        author: { $ref: "#/components/schemas/Author" }
+        at: { $ref: "#/components/schemas/LocalDateTime" }
+        source: { type: string, enum: [typed, image, import] }
+        context: { $ref: "#/components/schemas/QuoteContext" }
+    Reading:
+      type: object
+      required: [id, situation, evidence, suggestedReply, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        situation: { type: string }
+        evidence: { type: array, minItems: 1, items: { $ref: "#/components/schemas/Evidence" } }
+        nextStep: { type: string }
+        suggestedReply: { type: string }
+        createdAt: { type: string, format: date-time }
+    Message:
+      type: object
+      description: An assistant message has either `reading` or `supportRisk`.
+      required: [id, sessionId, role, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        sessionId: { type: string, format: uuid }
+        role: { type: string, enum: [user, assistant] }
+        requestId: { $ref: "#/components/schemas/IdempotencyKey" }
+        text: { type: string }
+        chatImport: { $ref: "#/components/schemas/ChatImport" }
+        reading: { $ref: "#/components/schemas/Reading" }
+        supportRisk: { $ref: "#/components/schemas/SupportRisk" }
+        createdAt: { type: string, format: date-time }
+    MessagePage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/Message" } }
+        nextCursor: { type: string }
+    Exchange:
+      type: object
+      required: [userMessage, assistantMessage]
+      properties:
+        userMessage: { $ref: "#/components/schemas/Message" }
+        assistantMessage: { $ref: "#/components/schemas/Message" }
+
+    # Sessions
+    Session:
+      type: object
+      required: [id, relationshipId, helpStyle, status, title, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        relationshipId: { type: string, format: uuid }
+        helpStyle: { $ref: "#/components/schemas/HelpStyle" }
+        status: { type: string, enum: [open, awaiting_followup, closed] }
+        title: { type: string, description: The start of the first message; empty without text. }
+        chatImport: { $ref: "#/components/schemas/ChatImport" }
+        followUpAt: { type: string, format: date-time }
+        outcomeNote: { type: string }
+        createdAt: { type: string, format: date-time }
+    SessionPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/Session" } }
+        nextCursor: { type: string }
+
+    # Follow-ups
+    FollowUp:
+      type: object
+      required: [sessionId, relationshipId, advisedAt, followUpAt, isDue]
+      properties:
+        sessionId: { type: string, format: uuid }
+        relationshipId: { type: string, format: uuid }
+        advisedAt: { type: string, format: date-time }
+        followUpAt: { type: string, format: date-time }
+        isDue: { type: boolean }
+    FollowUpList:
+      type: object
+      required: [items, delivery]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/FollowUp" } }
+        delivery:
+          type: string
+          description: Whether the server pushes to this device or the app schedules locally.
+          enum: [push, local]
+    OutcomeInput:
+      type: object
+      additionalProperties: false
+      required: [outcomeNote]
+      properties:
+        outcomeNote: { type: string, minLength: 1, maxLength: 1000 }
+    OutcomeResult:
+      type: object
+      properties:
+        supportRisk: { $ref: "#/components/schemas/SupportRisk" }
+
+    # Imports
+    RelationshipCard:
+      type: object
+      description: A median is omitted for a side with no counted reply.
+      required:
+        [shareMe, shareThem, initiationsMe, initiationsThem, moreInterested, hasMixedSignals]
+      properties:
+        shareMe: { type: number, format: double }
+        shareThem: { type: number, format: double }
+        medianReplyMinMe: { type: number, format: double }
+        medianReplyMinThem: { type: number, format: double }
+        initiationsMe: { type: integer }
+        initiationsThem: { type: integer }
+        moreInterested: { type: string, enum: [me, them, even] }
+        hasMixedSignals: { type: boolean, description: Share and speed point to different sides. }
+    ChatImport:
+      type: object
+      description: Parsing ends within the upload request, so a stored import starts at `ready`.
+      required:
+        [
+          id,
+          relationshipId,
+          sessionId,
+          messageId,
+          source,
+          meName,
+          messageCount,
+          firstAt,
+          lastAt,
+          status,
+          progressPercent,
+          canRetry,
+          card,
+          createdAt,
+        ]
+      properties:
+        id: { type: string, format: uuid }
+        relationshipId: { type: string, format: uuid }
+        sessionId: { type: string, format: uuid }
+        messageId: { type: string, format: uuid, description: Deleting it deletes the import. }
+        source: { type: string, enum: [whatsapp, telegram] }
+        meName: { type: string }
+        messageCount: { type: integer }
+        firstAt: { $ref: "#/components/schemas/LocalDateTime" }
+        lastAt: { $ref: "#/components/schemas/LocalDateTime" }
+        status: { type: string, enum: [ready, analysing, done, failed] }
+        progressPercent: { type: integer, minimum: 0, maximum: 100 }
+        errorCode: { $ref: "#/components/schemas/ErrorCode" }
+        canRetry: { type: boolean }
+        card: { $ref: "#/components/schemas/RelationshipCard" }
+        createdAt: { type: string, format: date-time }
+    ChatImportPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/ChatImport" } }
+        nextCursor: { type: string }
+
+    # Indicators
+    Score: { type: integer, minimum: 0, maximum: 100 }
+    IndicatorSnapshot:
+      type: object
+      required: [id, interest, tension, effortMe, effortThem, positives, negatives, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        importId: { type: string, format: uuid }
+        interest: { $ref: "#/components/schemas/Score" }
+        tension: { $ref: "#/components/schemas/Score" }
+        effortMe: { $ref: "#/components/schemas/Score" }
+        effortThem: { $ref: "#/components/schemas/Score" }
+        positives: { type: array, items: { type: string } }
+        negatives: { type: array, items: { type: string } }
+        createdAt: { type: string, format: date-time }
+    IndicatorSnapshotList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/IndicatorSnapshot" } }
