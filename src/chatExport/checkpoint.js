@@ -1,6 +1,6 @@
 import { ChatExportError } from "./ChatExportError.js";
 
-const YIELD_INTERVAL_MS = 16;
+const YIELD_INTERVAL_MS = 25;
 const BATCH_SIZE = 500;
 
 /**

@@ -2,18 +2,9 @@ import JSZip from "jszip";
 
 import { ChatExportError } from "./ChatExportError.js";
 import { createCheckpoint, processInBatches } from "./checkpoint.js";
+import { concatenateBytes } from "./concatenateBytes.js";
 import { MAX_SELECTION_BYTES } from "./limits.js";
 import { readZipStream } from "./readZipStream.js";
-
-function concatenateChunks({ chunks, byteCount }) {
-  const bytes = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 async function encodeMessageLines(messages, checkpoint) {
   const encoder = new TextEncoder();
@@ -31,7 +22,7 @@ async function encodeMessageLines(messages, checkpoint) {
       throw new ChatExportError("selection_too_large", message);
     }
   });
-  return concatenateChunks({ chunks, byteCount });
+  return concatenateBytes(chunks);
 }
 
 /**
@@ -54,5 +45,6 @@ export async function createImportArchive({ source, meName, messages }) {
     compression: "DEFLATE",
     streamFiles: true,
   });
-  return concatenateChunks(await readZipStream(stream, checkpoint));
+  const { chunks } = await readZipStream(stream, checkpoint);
+  return concatenateBytes(chunks);
 }

@@ -6,7 +6,7 @@ export const WHATSAPP_STRINGS = {
   // Part of an Android transcript's file name.
   appName: ["WhatsApp", "واتساب"],
 
-  // Parts of a header. The Latin AM and PM have many spellings, which headers.js matches.
+  // Parts of a header. A day period is one letter; headerGrammar.js has the spellings of AM and PM.
   hijriEra: ["AH", "هـ"],
   dateComma: [",", "،"],
   beforeNoon: ["ص"],

@@ -1,8 +1,9 @@
 import { ChatExportError } from "./ChatExportError.js";
 import { createCheckpoint, scaleCheckpoint } from "./checkpoint.js";
 import { parseTelegram } from "./parseTelegram.js";
-import { readChatText } from "./readChatText.js";
+import { readTextBlocks } from "./readTextBlocks.js";
 import { findTextStart } from "./unicode.js";
+import { detectHeaderShape } from "./whatsapp/HeaderReader.js";
 import { parseWhatsApp } from "./whatsapp/parseWhatsApp.js";
 
 /**
@@ -19,13 +20,18 @@ import { parseWhatsApp } from "./whatsapp/parseWhatsApp.js";
  * @property {ChatMessage[]} messages In file order.
  */
 
-function parseChatText(text, checkpoint, dateOrder) {
-  const firstCharacter = text[findTextStart(text)];
-  if (firstCharacter === "{") return parseTelegram(text, checkpoint);
-  if (firstCharacter === "<" && text.includes('class="page_wrap"')) {
+function parseBlocks(blocks, checkpoint, dateOrder) {
+  const firstBlock = blocks.find((block) => findTextStart(block) < block.length) ?? "";
+  const shape = detectHeaderShape(firstBlock);
+  if (shape) return parseWhatsApp({ blocks, shape }, checkpoint, dateOrder);
+
+  const firstCharacter = firstBlock[findTextStart(firstBlock)];
+  if (firstCharacter === "{") return parseTelegram(blocks.join(""), checkpoint);
+  if (firstCharacter === "<" && blocks.some((block) => block.includes('class="page_wrap"'))) {
     throw new ChatExportError("telegram_html_export", "parse chat export: input is Telegram HTML");
   }
-  return parseWhatsApp(text, checkpoint, dateOrder);
+  const message = "parse chat export: first non-blank line is not a WhatsApp header";
+  throw new ChatExportError("unsupported_format", message);
 }
 
 /**
@@ -41,8 +47,8 @@ function parseChatText(text, checkpoint, dateOrder) {
  */
 export async function parseChatExport(bytes, { dateOrder, onProgress, signal } = {}) {
   const checkpoint = createCheckpoint({ onProgress, signal });
-  const text = await readChatText(bytes, scaleCheckpoint(checkpoint, 0, 0.4));
-  const chat = await parseChatText(text, scaleCheckpoint(checkpoint, 0.4, 1), dateOrder);
+  const blocks = await readTextBlocks(bytes, scaleCheckpoint(checkpoint, 0, 0.4));
+  const chat = await parseBlocks(blocks, scaleCheckpoint(checkpoint, 0.4, 1), dateOrder);
   const { source, dateOrderAmbiguous, messages } = chat;
   if (messages.length === 0) {
     throw new ChatExportError("empty_chat", `parse chat export: ${source} messageCount is 0`);

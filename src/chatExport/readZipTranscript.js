@@ -1,10 +1,11 @@
 import JSZip from "jszip";
 
 import { ChatExportError } from "./ChatExportError.js";
+import { concatenateBytes } from "./concatenateBytes.js";
 import { MAX_CHAT_BYTES } from "./limits.js";
 import { WHATSAPP_STRINGS } from "./localeStrings.js";
 import { readZipStream } from "./readZipStream.js";
-import { detectHeaderShape } from "./whatsapp/headers.js";
+import { detectHeaderShape } from "./whatsapp/HeaderReader.js";
 
 // Bounds the work on an archive with many highly compressed entries, each under the chat limit.
 const MAX_TOTAL_INFLATED_BYTES = 2 * MAX_CHAT_BYTES;
@@ -62,18 +63,18 @@ async function findTranscript(zip, checkpoint) {
       const content = await inflateEntry(entry, MAX_CHAT_BYTES);
       if (!largest || content.byteCount > largest.byteCount) largest = content;
     }
-    if (largest) return largest.chunks;
+    if (largest) return concatenateBytes(largest.chunks);
   }
   throw new ChatExportError("unsupported_format", "read zip: no .txt entry starts with a header");
 }
 
 /**
  * Returns the bytes of the WhatsApp transcript in a zip. Only `.txt` entries are inflated.
- * @returns {Promise<Uint8Array[]>}
+ * @returns {Promise<Uint8Array>}
  */
 export async function readZipTranscript(bytes, checkpoint) {
   try {
-    return await findTranscript(await JSZip.loadAsync(bytes), checkpoint);
+    return await findTranscript(await new JSZip().loadAsync(bytes), checkpoint);
   } catch (error) {
     if (error instanceof ChatExportError) throw error;
     // JSZip's own messages can contain entry names, which name the contact.

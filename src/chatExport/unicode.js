@@ -7,19 +7,28 @@ export const DIGIT_PATTERN = "[0-9\u0660-\u0669\u06F0-\u06F9]";
 const WHITESPACE =
   "\t\n\v\f\r \u0085\u00A0\u1680\u2000\u2001\u2002\u2003\u2004\u2005\u2006\u2007\u2008\u2009" +
   "\u200A\u2028\u2029\u202F\u205F\u3000";
-const TRIMMED_CODES = new Set([...MARKS, ...WHITESPACE].map((char) => char.charCodeAt(0)));
+
+/** Returns a membership test for UTF-16 code units. */
+export function createCodeTest(characters) {
+  const table = new Uint8Array(0x10000);
+  for (const character of characters) table[character.charCodeAt(0)] = 1;
+  return (code) => table[code] === 1;
+}
+
+export const isMarkCode = createCodeTest(MARKS);
+const isTrimmedCode = createCodeTest(MARKS + WHITESPACE);
 
 /** Returns the index of the first character that is neither whitespace nor a mark. */
 export function findTextStart(text) {
   let start = 0;
-  while (start < text.length && TRIMMED_CODES.has(text.charCodeAt(start))) start += 1;
+  while (start < text.length && isTrimmedCode(text.charCodeAt(start))) start += 1;
   return start;
 }
 
 /** Strips whitespace and marks from the end. */
 export function trimTextEnd(text) {
   let end = text.length;
-  while (end > 0 && TRIMMED_CODES.has(text.charCodeAt(end - 1))) end -= 1;
+  while (end > 0 && isTrimmedCode(text.charCodeAt(end - 1))) end -= 1;
   return text.slice(0, end);
 }
 
@@ -28,16 +37,12 @@ export function trimText(text) {
   return trimTextEnd(text.slice(findTextStart(text)));
 }
 
-/** Reads the DIGIT_PATTERN characters of `text` as one integer, skipping all other characters. */
-export function parseDigits(text) {
-  let value = 0;
-  for (let index = 0; index < text.length; index += 1) {
-    const code = text.charCodeAt(index);
-    if (code >= 0x30 && code <= 0x39) value = value * 10 + code - 0x30;
-    else if (code >= 0x660 && code <= 0x669) value = value * 10 + code - 0x660;
-    else if (code >= 0x6f0 && code <= 0x6f9) value = value * 10 + code - 0x6f0;
-  }
-  return value;
+/** Returns the value of a DIGIT_PATTERN code unit, or -1 for any other. */
+export function getDigitValue(code) {
+  if (code >= 0x30 && code <= 0x39) return code - 0x30;
+  if (code >= 0x660 && code <= 0x669) return code - 0x660;
+  if (code >= 0x6f0 && code <= 0x6f9) return code - 0x6f0;
+  return -1;
 }
 
 /**

@@ -11,10 +11,10 @@ function applyDateOrder([first, second, third], order) {
     : { year, month: second, day: first };
 }
 
-function countBackwardSteps(dates, order) {
+function countBackwardSteps(groups, order) {
   let stepCount = 0;
   let previousKey = 0;
-  for (const dateNumbers of dates) {
+  for (const { dateNumbers } of groups) {
     const { year, month, day } = applyDateOrder(dateNumbers, order);
     const sortKey = year * 10_000 + month * 100 + day;
     if (sortKey < previousKey) stepCount += 1;
@@ -23,31 +23,36 @@ function countBackwardSteps(dates, order) {
   return stepCount;
 }
 
-function detectOrderByVotes(dates) {
-  const dayFirstVotes = dates.filter((dateNumbers) => dateNumbers[0] > 12).length;
-  const monthFirstVotes = dates.filter((dateNumbers) => dateNumbers[1] > 12).length;
+function detectOrderByVotes(groups) {
+  let dayFirstVotes = 0;
+  let monthFirstVotes = 0;
+  for (const { dateNumbers, recordCount } of groups) {
+    if (dateNumbers[0] > 12) dayFirstVotes += recordCount;
+    if (dateNumbers[1] > 12) monthFirstVotes += recordCount;
+  }
   if (dayFirstVotes === monthFirstVotes) return null;
   return dayFirstVotes > monthFirstVotes ? "dayFirst" : "monthFirst";
 }
 
-function detectOrderByChronology(dates) {
-  const dayFirstSteps = countBackwardSteps(dates, "dayFirst");
-  const monthFirstSteps = countBackwardSteps(dates, "monthFirst");
+function detectOrderByChronology(groups) {
+  const dayFirstSteps = countBackwardSteps(groups, "dayFirst");
+  const monthFirstSteps = countBackwardSteps(groups, "monthFirst");
   if (dayFirstSteps === monthFirstSteps) return null;
   return dayFirstSteps < monthFirstSteps ? "dayFirst" : "monthFirst";
 }
 
 /**
  * Decides one date order for a whole file.
- * @param {number[][]} dates The three numbers of every header, in file order.
+ * @param {import("./TranscriptReader.js").DateGroup[]} groups In file order.
  * @param {{isYearFirst: boolean, requestedOrder?: DateOrder}} hints
  * @returns {{order: DateOrder, isAmbiguous: boolean}}
  */
-export function resolveDateOrder(dates, { isYearFirst, requestedOrder }) {
+export function resolveDateOrder(groups, { isYearFirst, requestedOrder }) {
   if (isYearFirst) return { order: "yearFirst", isAmbiguous: false };
-  const order = detectOrderByVotes(dates) ?? requestedOrder ?? detectOrderByChronology(dates);
+  const order = detectOrderByVotes(groups) ?? requestedOrder ?? detectOrderByChronology(groups);
   if (order) return { order, isAmbiguous: false };
-  return { order: "dayFirst", isAmbiguous: dates.some(([first, second]) => first !== second) };
+  const isAmbiguous = groups.some(({ dateNumbers }) => dateNumbers[0] !== dateNumbers[1]);
+  return { order: "dayFirst", isAmbiguous };
 }
 
 /** Returns the Gregorian `YYYY-MM-DD` of a header, or null when its date does not exist. */
@@ -64,8 +69,7 @@ const MINUTE_TEXTS = Array.from(
 );
 const SECOND_TEXTS = Array.from({ length: 60 }, (_, second) => `:${padNumber(second)}`);
 
-/** Returns `YYYY-MM-DDTHH:MM:SS`. */
-export function formatSentAt(day, secondOfDay) {
-  const time = MINUTE_TEXTS[Math.floor(secondOfDay / 60)] + SECOND_TEXTS[secondOfDay % 60];
-  return day + time;
+/** Returns `THH:MM:SS`. */
+export function formatTimeSuffix(secondOfDay) {
+  return MINUTE_TEXTS[Math.floor(secondOfDay / 60)] + SECOND_TEXTS[secondOfDay % 60];
 }

@@ -1,6 +1,11 @@
 import { WHATSAPP_STRINGS } from "../localeStrings.js";
-import { MARK_PATTERN, MARKS, trimText, trimTextEnd } from "../unicode.js";
-import { BODY_END_PATTERN, createBodyPattern, normalizeText } from "./bodyMatching.js";
+import { isMarkCode, MARK_PATTERN, MARKS, trimText, trimTextEnd } from "../unicode.js";
+import {
+  BODY_END_PATTERN,
+  createBodyPattern,
+  DIACRITIC_RANGE,
+  normalizeText,
+} from "./bodyMatching.js";
 import { isDocumentTitle, matchAndroidMedia, matchIosMedia } from "./media.js";
 
 const EDITED_MARKER = new RegExp(createBodyPattern(WHATSAPP_STRINGS.edited) + BODY_END_PATTERN);
@@ -13,6 +18,24 @@ const POLL_OPTION = /^([^:]+): .*\)$/;
 const CALL = new RegExp(`^${createBodyPattern(WHATSAPP_STRINGS.call)}`);
 const NOTICE = new RegExp(createBodyPattern(WHATSAPP_STRINGS.notice));
 const RIGHT_TO_LEFT_NOTICE = new RegExp(`^\u202B${MARK_PATTERN}[^]+\u202C\\s*$`);
+
+const PLACEHOLDER_SUFFIX = createBodyPattern([
+  ...WHATSAPP_STRINGS.iosOmitted,
+  ...WHATSAPP_STRINGS.wholeBody,
+  ...WHATSAPP_STRINGS.timer,
+]);
+// Sticky, so that it looks back from the end instead of scanning the body. Edit markers and the
+// other media placeholders end in ">" or ")", and locations in a digit.
+const GENERATED_SUFFIX = new RegExp(
+  `(?<=(?:[>)\\d]|${PLACEHOLDER_SUFFIX})[.\\s${MARKS}${DIACRITIC_RANGE}]*)`,
+  "y",
+);
+
+/** A fast check that is true only if extractMessageText would just trim this one-line body. */
+export function isPlainLine(body) {
+  GENERATED_SUFFIX.lastIndex = body.length;
+  return !isMarkCode(body.charCodeAt(0)) && !GENERATED_SUFFIX.test(body);
+}
 
 function stripEditedMarker(body) {
   const match = EDITED_MARKER.exec(body);
@@ -39,7 +62,7 @@ function isPlaceholder(normalizedBody) {
 
 /** Every iOS notice starts with a mark, but so can typed text: the mark alone is not enough. */
 function isIosNotice(body, normalizedBody) {
-  if (!MARKS.includes(body[0])) return false;
+  if (!isMarkCode(body.charCodeAt(0))) return false;
   return (
     CALL.test(normalizedBody) || NOTICE.test(normalizedBody) || RIGHT_TO_LEFT_NOTICE.test(body)
   );

@@ -4,41 +4,44 @@ import { MAX_CHAT_BYTES, MAX_FILE_BYTES } from "./limits.js";
 import { readZipTranscript } from "./readZipTranscript.js";
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
-const CHUNK_BYTES = 32 * 1024;
+const MIN_BLOCK_BYTES = 128 * 1024;
+const LINE_FEED = 0x0a;
 
-function splitIntoChunks(bytes) {
-  return Array.from({ length: Math.ceil(bytes.length / CHUNK_BYTES) }, (_, index) =>
-    bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
-  );
-}
-
-async function decodeChunks(chunks, checkpoint) {
+async function decodeBlocks(bytes, checkpoint) {
   const decoder = new TextDecoder("utf-8", { fatal: true });
-  const parts = [];
-  for (const chunk of chunks) {
-    await checkpoint(parts.length / chunks.length);
+  const blocks = [];
+  let start = 0;
+  while (start < bytes.length) {
+    await checkpoint(start / bytes.length);
+    const lineFeedIndex = bytes.indexOf(LINE_FEED, start + MIN_BLOCK_BYTES);
+    const end = lineFeedIndex === -1 ? bytes.length : lineFeedIndex + 1;
     try {
-      parts.push(decoder.decode(chunk, { stream: true }));
+      blocks.push(decoder.decode(bytes.subarray(start, end), { stream: true }));
     } catch {
       throw new ChatExportError("unsupported_format", "read chat text: bytes are not valid UTF-8");
     }
+    start = end;
   }
-  return parts.join("");
+  return blocks;
 }
 
-/** Returns the text of a bare or zipped export, within the size limits. */
-export async function readChatText(bytes, checkpoint) {
+/**
+ * Returns the text of a bare or zipped export as blocks of whole lines. Joining them into one
+ * string would double the memory that a long chat needs.
+ * @returns {Promise<string[]>}
+ */
+export async function readTextBlocks(bytes, checkpoint) {
   if (bytes.length > MAX_FILE_BYTES) {
     const message = `read chat text: file size ${bytes.length} exceeds limit ${MAX_FILE_BYTES}`;
     throw new ChatExportError("file_too_large", message);
   }
   if (ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
-    const chunks = await readZipTranscript(bytes, scaleCheckpoint(checkpoint, 0, 0.5));
-    return decodeChunks(chunks, scaleCheckpoint(checkpoint, 0.5, 1));
+    const transcript = await readZipTranscript(bytes, scaleCheckpoint(checkpoint, 0, 0.5));
+    return decodeBlocks(transcript, scaleCheckpoint(checkpoint, 0.5, 1));
   }
   if (bytes.length > MAX_CHAT_BYTES) {
     const message = `read chat text: text size ${bytes.length} exceeds limit ${MAX_CHAT_BYTES}`;
     throw new ChatExportError("chat_too_large", message);
   }
-  return decodeChunks(splitIntoChunks(bytes), checkpoint);
+  return decodeBlocks(bytes, checkpoint);
 }
