@@ -39,6 +39,7 @@ export class TranscriptReader {
   groups = [];
   /** The record that the next line may continue; null for a system record. */
   record = null;
+  continuationLines = [];
   getAuthor = memoize(parseAuthor);
 
   /**
@@ -60,6 +61,7 @@ export class TranscriptReader {
       this.readLine(block, start, block.charCodeAt(end - 1) === CARRIAGE_RETURN ? end - 1 : end);
       start = end + 1;
     }
+    this.appendContinuationLines();
   }
 
   /** @returns {DateGroup[]} */
@@ -75,9 +77,16 @@ export class TranscriptReader {
       this.finishRecord();
       this.startRecord(group, block, end);
     } else if (this.record) {
-      this.record.body += `\n${block.slice(start, end)}`;
-      this.record.isMultiline = true;
+      this.continuationLines.push(block.slice(start, end));
     }
+  }
+
+  /** Joins lines in bulk, since appending each one would allocate a string node per line. */
+  appendContinuationLines() {
+    if (this.continuationLines.length === 0) return;
+    this.record.body += `\n${this.continuationLines.join("\n")}`;
+    this.record.isMultiline = true;
+    this.continuationLines = [];
   }
 
   /** Returns the group of the matched header, or null when its date is invalid. */
@@ -103,6 +112,7 @@ export class TranscriptReader {
 
   finishRecord() {
     if (!this.record) return;
+    this.appendContinuationLines();
     const { group, author, secondOfDay, body, isMultiline } = this.record;
     const text =
       !isMultiline && isPlainLine(body) ? trimText(body) : extractMessageText(body, this.isIos);

@@ -45,7 +45,7 @@ function stripEditedMarker(body) {
 /** Matches a poll by its structure, since its labels depend on the phone's language. */
 function isPoll(normalizedBody) {
   if (!normalizedBody.endsWith(")")) return false;
-  const lines = normalizedBody.trimStart().split("\n");
+  const lines = normalizedBody.trimStart().split("\n").map(trimTextEnd);
   if (lines.length < 4 || !lines[0].endsWith(":")) return false;
   const [firstLabel, secondLabel] = lines.slice(-2).map((line) => POLL_OPTION.exec(line)?.[1]);
   return firstLabel !== undefined && firstLabel === secondLabel;

@@ -27,6 +27,7 @@ describe.each([
     `null ${EDITED}`,
     EDITED,
     "أوقفت الرسائل. \u200Fتغيير المؤقت",
+    "POLL: \nWhen? \nOPTION: a (1 vote) \nOPTION: b (2 votes) \n",
     `الموقع${LOCATION}`,
     `Cafe\nMain Street${LOCATION}`,
     "\u200Fاستطلاع:\nمتى؟\n\u200Fخيار: اليوم (صوتان)\nخيار: بكرة (٠ صوت)",
