@@ -91,7 +91,7 @@ export class TranscriptReader {
 
   /** Returns the group of the matched header, or null when its date is invalid. */
   resolveGroup() {
-    const lastGroup = this.groups.at(-1);
+    const lastGroup = this.groups[this.groups.length - 1];
     if (lastGroup && this.headerReader.hasDate(lastGroup.dateNumbers)) return lastGroup;
     const dateNumbers = this.headerReader.getDateNumbers();
     if (!this.isValidDate(dateNumbers)) return null;
