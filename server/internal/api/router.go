@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"strings"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -15,6 +16,7 @@ import (
 	"lammah/internal/model"
 	"lammah/internal/realtime"
 	"lammah/internal/service"
+	"lammah/internal/web"
 )
 
 const (
@@ -46,7 +48,8 @@ func NewRouter(config config.Config, service *service.Service, hub *realtime.Hub
 	}
 
 	router.Use(newRequestLogger(logger), gin.CustomRecoveryWithWriter(nil, handlePanic), setSecurityHeaders)
-	router.NoRoute(func(c *gin.Context) { writeError(c, model.ErrNotFound) })
+	router.NoRoute(writeNotFound)
+	router.GET("/static/:fileName", web.ServeStaticFile)
 	router.GET("/health", func(c *gin.Context) { c.JSON(http.StatusOK, gin.H{"status": "ok"}) })
 	router.GET("/ready", handler.checkReadiness)
 	router.GET(basePath+"/events", handler.streamEvents)
@@ -61,6 +64,14 @@ func NewRouter(config config.Config, service *service.Service, hub *realtime.Hub
 		contract.GinServerOptions{ErrorHandler: func(c *gin.Context, err error, _ int) { writeValidationError(c, err.Error()) }},
 	)
 	return router, nil
+}
+
+func writeNotFound(c *gin.Context) {
+	if strings.HasPrefix(c.Request.URL.Path, basePath) {
+		writeError(c, model.ErrNotFound)
+	} else {
+		web.RenderPage(c, http.StatusNotFound, "not_found.html", nil)
+	}
 }
 
 func (h Handler) checkReadiness(c *gin.Context) {
