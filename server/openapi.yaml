@@ -695,6 +695,7 @@ components:
         id: { type: string, format: uuid }
         sessionId: { type: string, format: uuid }
         role: { type: string, enum: [user, assistant] }
+        replyToId: { type: string, format: uuid, description: The user message that this answers. }
         requestId: { $ref: "#/components/schemas/IdempotencyKey" }
         text: { type: string }
         chatImport: { $ref: "#/components/schemas/ChatImport" }

@@ -64,7 +64,7 @@ func (j SummaryJob) runLevel(level, stepCount int, summarize func(index int) (mo
 	for index := range stepCount {
 		group.Go(func() (err error) {
 			if isSaved[index] || groupCtx.Err() != nil {
-				return nil
+				return groupCtx.Err()
 			}
 			if summaries[index], err = summarize(index); err != nil {
 				return err

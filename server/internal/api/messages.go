@@ -42,6 +42,7 @@ func toMessage(message model.Message) contract.Message {
 		ID:          message.ID,
 		SessionID:   message.SessionID,
 		Role:        contract.MessageRole(message.Role),
+		ReplyToID:   message.ReplyToID,
 		RequestID:   message.RequestID,
 		Text:        omitZero(message.Text),
 		ChatImport:  convertOptional(message.ChatImport, toChatImport),

@@ -89,8 +89,8 @@ func readMetadata(reader *zip.Reader) (Metadata, error) {
 	var metadata Metadata
 	err = json.NewDecoder(entry).Decode(&metadata)
 	isKnownSource := metadata.Source == model.ImportWhatsApp || metadata.Source == model.ImportTelegram
-	if err != nil || !isKnownSource || metadata.MeName == "" {
-		return Metadata{}, newFormatError("%s lacks a valid source or meName", metadataName)
+	if err != nil || !isKnownSource {
+		return Metadata{}, newFormatError("%s lacks a valid source", metadataName)
 	}
 	return metadata, nil
 }

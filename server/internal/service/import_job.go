@@ -13,9 +13,7 @@ import (
 )
 
 const (
-	jobImport model.JobKind = "import"
-	// topicImports announces a new status; topicImportProgress announces one finished step.
-	topicImports        realtime.Topic = "imports"
+	jobImport           model.JobKind  = "import"
 	topicImportProgress realtime.Topic = "importProgress"
 	importRetryPeriod                  = 24 * time.Hour
 )

@@ -150,6 +150,6 @@ func (tx *transaction) cancelUnfinishedImports(ctx context.Context) error {
 }
 
 func (tx *transaction) saveImportStatus(ctx context.Context, chatImport model.ChatImport) error {
-	tx.addEvent(topicImports, chatImport.ID)
+	tx.addEvent(topicImportProgress, chatImport.ID)
 	return tx.UpdateFields(ctx, &chatImport, "Status", "ErrorCode", "RetryExpiresAt", "ReservationID")
 }
