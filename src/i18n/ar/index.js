@@ -1,0 +1,17 @@
+export { default as auth } from "./auth.json";
+export { default as card } from "./card.json";
+export { default as chat } from "./chat.json";
+export { default as chatImport } from "./chatImport.json";
+export { default as common } from "./common.json";
+export { default as consent } from "./consent.json";
+export { default as errors } from "./errors.json";
+export { default as followUp } from "./followUp.json";
+export { default as history } from "./history.json";
+export { default as home } from "./home.json";
+export { default as indicators } from "./indicators.json";
+export { default as memory } from "./memory.json";
+export { default as paywall } from "./paywall.json";
+export { default as reading } from "./reading.json";
+export { default as relationship } from "./relationship.json";
+export { default as settings } from "./settings.json";
+export { default as support } from "./support.json";

@@ -1,0 +1,3 @@
+import { getCalendars } from "expo-localization";
+
+export const getDeviceTimeZone = () => getCalendars()[0].timeZone ?? "UTC";
