@@ -12,6 +12,7 @@ const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/**/*.test.js"],
   modulePathIgnorePatterns: ["<rootDir>/(artifacts|server)/"],
+  setupFiles: ["<rootDir>/tests/jest/setup.js"],
   resolver: "react-native-worklets/jest/resolver.js",
   moduleNameMapper: {
     "^lucide-react-native/icons/(.*)$":

@@ -1,0 +1,20 @@
+import * as Linking from "expo-linking";
+
+/**
+ * @typedef {object} Links
+ * @property {(listener: (url: string) => void) => () => void} onReceive Reports the URL that
+ *   launched the app and each later one. Returns the function that unsubscribes.
+ * @property {(url: string) => Promise<unknown>} openUrl
+ * @property {() => Promise<void>} openSystemSettings
+ */
+
+/** @type {Links} */
+export const links = {
+  onReceive: (listener) => {
+    Linking.getInitialURL().then((url) => url && listener(url));
+    const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+  openUrl: (url) => Linking.openURL(url),
+  openSystemSettings: () => Linking.openSettings(),
+};

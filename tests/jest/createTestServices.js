@@ -1,0 +1,30 @@
+import { createFakePush } from "../../dev/fakes/createFakePush";
+import DatePicker from "../../src/services/DatePicker";
+
+export const createMemoryStorage = () => {
+  const values = new Map();
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+    clear: async () => values.clear(),
+  };
+};
+
+/** @returns {import("../../src/services").Services} */
+export const createTestServices = (overrides) => ({
+  apiUrl: "http://api.test",
+  chatFiles: { pickFile: jest.fn(), takeSharedFile: jest.fn() },
+  DatePicker,
+  deleteTemporaryFiles: jest.fn(),
+  encryptedStorage: createMemoryStorage(),
+  links: {
+    onReceive: () => () => {},
+    openUrl: jest.fn(async () => {}),
+    openSystemSettings: jest.fn(),
+  },
+  push: createFakePush(),
+  secureStorage: createMemoryStorage(),
+  ...overrides,
+});
