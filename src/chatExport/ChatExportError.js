@@ -1,7 +1,7 @@
 /**
  * @typedef {"unsupported_format" | "empty_chat" | "telegram_account_export"
  *   | "telegram_html_export" | "file_too_large" | "chat_too_large" | "selection_too_large"
- *   | "cancelled"} ChatExportErrorCode
+ *   | "single_participant" | "cancelled"} ChatExportErrorCode
  */
 
 /** An expected import failure. `message` is for developers and never contains chat content. */

@@ -1,0 +1,8 @@
+import { registerRootComponent } from "expo";
+
+import App from "./App";
+import { deviceServices } from "./src/services";
+
+const ProductionApp = () => <App services={deviceServices} />;
+
+registerRootComponent(ProductionApp);

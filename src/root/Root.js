@@ -1,0 +1,26 @@
+import { useAccount } from "../context/AuthContext";
+import QueryProvider from "../context/QueryProvider";
+import SignInStack from "../stack/SignInStack";
+import { usePendingRoute } from "./hooks/usePendingRoute";
+import NavigationRoot from "./NavigationRoot";
+import SignedInRoot from "./SignedInRoot";
+
+/** Each account gets its own query cache and navigation state, so nothing carries over. */
+const Root = () => {
+  const account = useAccount();
+  const pendingRoute = usePendingRoute();
+
+  return (
+    <QueryProvider key={account?.userId} storage={account?.storage}>
+      {account ? (
+        <SignedInRoot pendingRoute={pendingRoute} />
+      ) : (
+        <NavigationRoot>
+          <SignInStack />
+        </NavigationRoot>
+      )}
+    </QueryProvider>
+  );
+};
+
+export default Root;

@@ -1,0 +1,18 @@
+/** Each pattern matches the part of a `lammah://` URL after the scheme. */
+const DEEP_LINKS = [
+  {
+    // The share sheet opens this link. The timestamp makes a second share a new request.
+    pattern: /^expo-sharing$/,
+    createRoute: () => ({ name: "ImportChat", params: { sharedAt: Date.now() } }),
+  },
+];
+
+/** Returns the `{ name, params }` of the route that url opens, or null. */
+export const parseDeepLink = (url) => {
+  const path = url.match(/^lammah:\/+([^?#]*?)\/?(?:[?#]|$)/i)?.[1] ?? "";
+  for (const { pattern, createRoute } of DEEP_LINKS) {
+    const match = path.match(pattern);
+    if (match) return createRoute(...match.slice(1));
+  }
+  return null;
+};

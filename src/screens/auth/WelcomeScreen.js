@@ -1,0 +1,50 @@
+import Lock from "lucide-react-native/icons/lock";
+import Mail from "lucide-react-native/icons/mail";
+import { StyleSheet, View } from "react-native";
+
+import AppText from "../../components/AppText";
+import Button from "../../components/Button";
+import Footnote from "../../components/Footnote";
+import Screen from "../../components/Screen";
+import Wordmark from "../../components/Wordmark";
+import { useTranslate } from "../../i18n";
+import { colors, gradients, layout, spacing } from "../../theme";
+import SampleReading from "./components/SampleReading";
+
+const WelcomeScreen = ({ navigation }) => {
+  const t = useTranslate();
+  const footer = (
+    <>
+      <Button
+        icon={Mail}
+        label={t("auth.welcome.signInWithEmail")}
+        onPress={() => navigation.navigate("Email")}
+      />
+      <Footnote isCentered icon={Lock} text={t("auth.welcome.privacy")} />
+    </>
+  );
+
+  return (
+    <Screen gradient={gradients.accentScreen} footer={footer}>
+      <Wordmark />
+      <View style={styles.content}>
+        <SampleReading />
+        <View style={layout.tightColumn}>
+          <AppText role="heading" variant="display">
+            {`${t("auth.welcome.headline")}\n`}
+            <AppText variant="display" color={colors.accent}>
+              {t("auth.welcome.headlineAccent")}
+            </AppText>
+          </AppText>
+          <AppText color={colors.textSecondary}>{t("auth.welcome.body")}</AppText>
+        </View>
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: "space-evenly", gap: spacing.lg },
+});
+
+export default WelcomeScreen;

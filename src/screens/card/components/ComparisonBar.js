@@ -1,0 +1,51 @@
+import { StyleSheet, View } from "react-native";
+
+import AppText from "../../../components/AppText";
+import { useTranslate } from "../../../i18n";
+import { colors, layout, radii, spacing } from "../../../theme";
+
+/** `me` and `them` are each `{ value, text }`. */
+const ComparisonBar = ({ title, me, them }) => {
+  const t = useTranslate();
+  const total = me.value + them.value;
+  const fractionMe = total === 0 ? 0.5 : me.value / total;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t("card.comparison", { title, me: me.text, them: them.text })}
+      style={styles.comparison}
+    >
+      <View style={layout.spacedRow}>
+        <AppText variant="label" color={colors.me} style={layout.fill}>
+          {me.text}
+        </AppText>
+        <AppText color={colors.textSecondary} style={styles.title}>
+          {title}
+        </AppText>
+        <View style={styles.end}>
+          <AppText variant="label" color={colors.them}>
+            {them.text}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.track}>
+        <View style={[styles.bar, { flexGrow: fractionMe * 100, backgroundColor: colors.me }]} />
+        <View
+          style={[styles.bar, { flexGrow: (1 - fractionMe) * 100, backgroundColor: colors.them }]}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  comparison: { gap: 6 },
+  title: { fontSize: 14 },
+  end: { flex: 1, alignItems: "flex-end" },
+  track: { flexDirection: "row", gap: spacing.xs },
+  bar: { flexBasis: 10, height: 10, borderRadius: radii.pill },
+});
+
+export default ComparisonBar;

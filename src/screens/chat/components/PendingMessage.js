@@ -1,0 +1,29 @@
+import { View } from "react-native";
+
+import AnalysisFailure from "../../../components/AnalysisFailure";
+import TextButton from "../../../components/TextButton";
+import { useTranslate } from "../../../i18n";
+import { layout } from "../../../theme";
+import ReadingSkeleton from "./ReadingSkeleton";
+import UserMessage from "./UserMessage";
+
+// A stored message has no error when the app was closed during its request.
+const INTERRUPTED = { code: "timeout" };
+
+const PendingMessage = ({ message, isSending, onRetry, onEdit }) => {
+  const t = useTranslate();
+  return (
+    <View style={layout.column}>
+      <UserMessage message={message} />
+      {isSending ? (
+        <ReadingSkeleton />
+      ) : (
+        <AnalysisFailure error={message.error ?? INTERRUPTED} onRetry={onRetry}>
+          <TextButton label={t("chat.edit")} onPress={onEdit} />
+        </AnalysisFailure>
+      )}
+    </View>
+  );
+};
+
+export default PendingMessage;

@@ -1,0 +1,73 @@
+import Check from "lucide-react-native/icons/check";
+import GaugeIcon from "lucide-react-native/icons/gauge";
+import Minus from "lucide-react-native/icons/minus";
+import TrendingUp from "lucide-react-native/icons/trending-up";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useIndicatorsQuery } from "../../api/indicators";
+import Footnote from "../../components/Footnote";
+import OfflineNotice from "../../components/OfflineNotice";
+import QueryView from "../../components/QueryView";
+import { useRefreshControl } from "../../hooks/useRefreshControl";
+import { useTranslate } from "../../i18n";
+import { colors, layout, spacing } from "../../theme";
+import ImportPrompt from "../chatImport/components/ImportPrompt";
+import GaugeGrid from "./components/GaugeGrid";
+import SignalCard from "./components/SignalCard";
+import TrendCard from "./components/TrendCard";
+
+const IndicatorsScreen = ({ relationship }) => {
+  const t = useTranslate();
+  const insets = useSafeAreaInsets();
+
+  const renderSnapshots = (snapshots) => {
+    const [latest, previous] = snapshots;
+    if (!latest) {
+      return (
+        <ImportPrompt
+          relationshipId={relationship.id}
+          icon={GaugeIcon}
+          title={t("indicators.emptyTitle")}
+          body={t("indicators.emptyBody")}
+        />
+      );
+    }
+    return (
+      <>
+        <GaugeGrid latest={latest} previous={previous} themName={relationship.name} />
+        <TrendCard snapshots={[...snapshots].reverse()} />
+        <SignalCard
+          icon={TrendingUp}
+          bulletIcon={Check}
+          color={colors.positive}
+          title={t("indicators.positives")}
+          signals={latest.positives}
+        />
+        <SignalCard
+          icon={TriangleAlert}
+          bulletIcon={Minus}
+          color={colors.danger}
+          title={t("indicators.negatives")}
+          signals={latest.negatives}
+        />
+        <Footnote text={t("reading.disclaimer")} />
+      </>
+    );
+  };
+
+  return (
+    <ScrollView
+      refreshControl={useRefreshControl()}
+      contentContainerStyle={[layout.screenContent, { paddingBottom: insets.bottom + spacing.md }]}
+    >
+      <OfflineNotice hasCachedContent />
+      <QueryView query={useIndicatorsQuery(relationship.id)} skeletonHeights={[92, 92, 200, 110]}>
+        {renderSnapshots}
+      </QueryView>
+    </ScrollView>
+  );
+};
+
+export default IndicatorsScreen;

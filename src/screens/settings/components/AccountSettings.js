@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import Globe from "lucide-react-native/icons/globe";
+import HandHeart from "lucide-react-native/icons/hand-heart";
+import LogOut from "lucide-react-native/icons/log-out";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+
+import ListRow from "../../../components/ListRow";
+import RowGroup from "../../../components/RowGroup";
+import { useChangeCountry } from "../../../hooks/useChangeCountry";
+import { useTranslate } from "../../../i18n";
+import { colors } from "../../../theme";
+import { useGenderSetting } from "../hooks/useGenderSetting";
+import { useSignOut } from "../hooks/useSignOut";
+
+const AccountSettings = () => {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  const { gender, changeGender } = useGenderSetting();
+  const { country, changeCountry } = useChangeCountry();
+  const signOut = useSignOut();
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon={MessageCircle}
+        title={t("settings.gender")}
+        value={t(`consent.genders.${gender}`)}
+        onPress={changeGender}
+      />
+      <ListRow
+        icon={Globe}
+        title={t("support.country")}
+        value={t(`support.countries.${country}`)}
+        onPress={changeCountry}
+      />
+      <ListRow
+        icon={HandHeart}
+        color={colors.violet}
+        title={t("support.title")}
+        onPress={() => navigation.navigate("Helplines")}
+      />
+      <ListRow icon={LogOut} title={t("settings.signOut")} onPress={signOut} />
+    </RowGroup>
+  );
+};
+
+export default AccountSettings;

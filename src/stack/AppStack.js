@@ -1,0 +1,42 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import RelationshipCardScreen from "../screens/card/RelationshipCardScreen";
+import SessionScreen from "../screens/chat/SessionScreen";
+import ImportChatScreen from "../screens/chatImport/ImportChatScreen";
+import ImportProgressScreen from "../screens/chatImport/ImportProgressScreen";
+import ConsentScreen from "../screens/consent/ConsentScreen";
+import FollowUpScreen from "../screens/followUp/FollowUpScreen";
+import MemoryScreen from "../screens/history/MemoryScreen";
+import PaywallScreen from "../screens/paywall/PaywallScreen";
+import RelationshipEditorScreen from "../screens/relationship/RelationshipEditorScreen";
+import RelationshipScreen from "../screens/relationship/RelationshipScreen";
+import HelplinesScreen from "../screens/support/HelplinesScreen";
+import MainTabs from "./MainTabs";
+
+const Stack = createNativeStackNavigator();
+
+// A native modal would be drawn above the app's sheets and toasts, so these are ordinary screens.
+const SLIDE_UP = { animation: "slide_from_bottom" };
+
+const AppStack = () => (
+  <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Screen name="Main" component={MainTabs} />
+    <Stack.Screen name="Consent" component={ConsentScreen} options={SLIDE_UP} />
+    <Stack.Screen
+      name="FollowUp"
+      component={FollowUpScreen}
+      getId={({ params }) => params.sessionId}
+    />
+    <Stack.Screen name="Helplines" component={HelplinesScreen} />
+    <Stack.Screen name="ImportChat" component={ImportChatScreen} />
+    <Stack.Screen name="ImportProgress" component={ImportProgressScreen} />
+    <Stack.Screen name="Memory" component={MemoryScreen} />
+    <Stack.Screen name="Paywall" component={PaywallScreen} options={SLIDE_UP} />
+    <Stack.Screen name="Relationship" component={RelationshipScreen} />
+    <Stack.Screen name="RelationshipCard" component={RelationshipCardScreen} />
+    <Stack.Screen name="RelationshipEditor" component={RelationshipEditorScreen} />
+    <Stack.Screen name="Session" component={SessionScreen} />
+  </Stack.Navigator>
+);
+
+export default AppStack;

@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import House from "lucide-react-native/icons/house";
+import Settings from "lucide-react-native/icons/settings";
+
+import { useTranslate } from "../i18n";
+import HomeScreen from "../screens/home/HomeScreen";
+import SettingsScreen from "../screens/settings/SettingsScreen";
+import MainTabBar from "./components/MainTabBar";
+
+const Tabs = createBottomTabNavigator();
+
+const MainTabs = () => {
+  const t = useTranslate();
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <MainTabBar {...props} />}
+    >
+      <Tabs.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{ title: t("home.tab"), tabBarIcon: House }}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ title: t("settings.title"), tabBarIcon: Settings }}
+      />
+    </Tabs.Navigator>
+  );
+};
+
+export default MainTabs;

@@ -1,0 +1,17 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import EmailScreen from "../screens/auth/EmailScreen";
+import SignInCodeScreen from "../screens/auth/SignInCodeScreen";
+import WelcomeScreen from "../screens/auth/WelcomeScreen";
+
+const Stack = createNativeStackNavigator();
+
+const SignInStack = () => (
+  <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Screen name="Welcome" component={WelcomeScreen} />
+    <Stack.Screen name="Email" component={EmailScreen} />
+    <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+  </Stack.Navigator>
+);
+
+export default SignInStack;
