@@ -1,0 +1,7 @@
+import "./browser/forceRightToLeft";
+
+import { registerRootComponent } from "expo";
+
+import DevApp from "./DevApp";
+
+registerRootComponent(DevApp);

@@ -1,0 +1,24 @@
+import { ScrollView, StyleSheet } from "react-native";
+
+import { colors, spacing } from "../../src/theme";
+import { isBrowser } from "../services";
+import AccountSection from "./AccountSection";
+import DeviceSection from "./DeviceSection";
+import FollowUpSection from "./FollowUpSection";
+import ModelSection from "./ModelSection";
+
+const DevPanel = ({ onRelaunch }) => (
+  <ScrollView testID="dev-panel" style={styles.panel} contentContainerStyle={styles.content}>
+    <AccountSection onRelaunch={onRelaunch} />
+    <ModelSection />
+    <FollowUpSection />
+    {isBrowser && <DeviceSection />}
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({
+  panel: { backgroundColor: colors.surfaceSunken },
+  content: { gap: spacing.lg, padding: spacing.lg },
+});
+
+export default DevPanel;
