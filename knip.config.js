@@ -1,0 +1,10 @@
+module.exports = {
+  entry: [
+    "dev/index.js",
+    "dev/*.config.js",
+    "benchmarks/*.mjs",
+    "tests/**/*.spec.js",
+    "tests/jest/nodeCrypto.js",
+  ],
+  ignore: ["src/api/schema.d.ts"],
+};
