@@ -103,6 +103,12 @@ paths:
             application/json:
               schema: { $ref: "#/components/schemas/User" }
         default: { $ref: "#/components/responses/Error" }
+    delete:
+      operationId: deleteUser
+      summary: Delete the account with everything in it, and revoke all of its tokens.
+      responses:
+        "204": { description: The account was deleted. }
+        default: { $ref: "#/components/responses/Error" }
   /me/quota:
     get:
       operationId: getQuota

@@ -1,6 +1,7 @@
 import { createEncryptedStorage } from "../../src/services/encryptedStorage";
 import { browserChatFiles } from "./browserChatFiles";
 import BrowserDatePicker from "./BrowserDatePicker";
+import { browserDeviceLock } from "./browserDeviceLock";
 import { browserLinks } from "./browserLinks";
 import { readLaunchParameter } from "./launchParameters";
 
@@ -19,6 +20,7 @@ export const createBrowserServices = (defaultApiUrl) => ({
   DatePicker: BrowserDatePicker,
   // The browser holds picked files in memory only.
   deleteTemporaryFiles: async () => {},
+  deviceLock: browserDeviceLock,
   encryptedStorage: createEncryptedStorage(secureStorage),
   links: browserLinks,
   secureStorage,

@@ -10,6 +10,9 @@ const getUser = () => client.get("/me");
 /** @type {(update: import("./schema").UserUpdate) => Promise<import("./schema").User>} */
 const updateUser = (update) => client.patch("/me", update);
 
+/** @type {() => Promise<void>} */
+export const deleteUser = () => client.delete("/me");
+
 export const useUserQuery = () => useQuery({ queryKey: queryKeys.user, queryFn: getUser });
 
 /** Returns the user, which is loaded before any signed-in screen is shown. */

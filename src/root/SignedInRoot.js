@@ -1,11 +1,12 @@
 import { useIsRestoring } from "@tanstack/react-query";
 
 import { useUserQuery } from "../api/user";
+import { AppLockProvider } from "../context/AppLockContext";
 import { GenderContext } from "../i18n";
 import AccountLoadingScreen from "../screens/auth/AccountLoadingScreen";
-import AppStack from "../stack/AppStack";
 import OnboardingStack from "../stack/OnboardingStack";
 import BackgroundSync from "./BackgroundSync";
+import LockableApp from "./LockableApp";
 import NavigationRoot from "./NavigationRoot";
 
 /** An account without a grammatical gender is new, and sees the consent screen before anything else. */
@@ -25,9 +26,9 @@ const SignedInRoot = ({ pendingRoute }) => {
   return (
     <GenderContext value={user.grammaticalGender}>
       <BackgroundSync />
-      <NavigationRoot pendingRoute={pendingRoute}>
-        <AppStack />
-      </NavigationRoot>
+      <AppLockProvider>
+        <LockableApp pendingRoute={pendingRoute} />
+      </AppLockProvider>
     </GenderContext>
   );
 };

@@ -1,5 +1,6 @@
 import { chatFiles } from "./chatFiles";
 import DatePicker from "./DatePicker";
+import { deviceLock } from "./deviceLock";
 import { createEncryptedStorage } from "./encryptedStorage";
 import { links } from "./links";
 import { secureStorage } from "./secureStorage";
@@ -10,6 +11,7 @@ export const deviceFunctions = {
   chatFiles,
   DatePicker,
   deleteTemporaryFiles,
+  deviceLock,
   encryptedStorage: createEncryptedStorage(secureStorage),
   links,
   secureStorage,

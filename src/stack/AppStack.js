@@ -10,6 +10,8 @@ import MemoryScreen from "../screens/history/MemoryScreen";
 import PaywallScreen from "../screens/paywall/PaywallScreen";
 import RelationshipEditorScreen from "../screens/relationship/RelationshipEditorScreen";
 import RelationshipScreen from "../screens/relationship/RelationshipScreen";
+import DeleteAccountScreen from "../screens/settings/DeleteAccountScreen";
+import PrivacyScreen from "../screens/settings/PrivacyScreen";
 import HelplinesScreen from "../screens/support/HelplinesScreen";
 import MainTabs from "./MainTabs";
 
@@ -22,6 +24,7 @@ const AppStack = () => (
   <Stack.Navigator screenOptions={{ headerShown: false }}>
     <Stack.Screen name="Main" component={MainTabs} />
     <Stack.Screen name="Consent" component={ConsentScreen} options={SLIDE_UP} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Stack.Screen
       name="FollowUp"
       component={FollowUpScreen}
@@ -32,6 +35,7 @@ const AppStack = () => (
     <Stack.Screen name="ImportProgress" component={ImportProgressScreen} />
     <Stack.Screen name="Memory" component={MemoryScreen} />
     <Stack.Screen name="Paywall" component={PaywallScreen} options={SLIDE_UP} />
+    <Stack.Screen name="Privacy" component={PrivacyScreen} />
     <Stack.Screen name="Relationship" component={RelationshipScreen} />
     <Stack.Screen name="RelationshipCard" component={RelationshipCardScreen} />
     <Stack.Screen name="RelationshipEditor" component={RelationshipEditorScreen} />

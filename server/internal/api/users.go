@@ -26,6 +26,10 @@ func (h Handler) UpdateUser(ctx context.Context, request contract.UpdateUserRequ
 	return contract.UpdateUser200JSONResponse(toUser(user)), err
 }
 
+func (h Handler) DeleteUser(ctx context.Context, _ contract.DeleteUserRequestObject) (contract.DeleteUserResponseObject, error) {
+	return contract.DeleteUser204Response{}, h.service.DeleteUser(ctx, getUserID(ctx))
+}
+
 func toUser(user model.User) contract.User {
 	return contract.User{
 		ID:                user.ID,

@@ -56,6 +56,18 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, update UserU
 	return user, err
 }
 
+// DeleteUser deletes the account at once. Foreign keys remove its rows, including its auth sessions
+// and jobs, and a running job can write nothing because it can no longer lock the user.
+func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
+	return s.runUserTransaction(ctx, userID, func(tx *transaction) error {
+		tx.addEvent(realtime.TopicRevocation, userID)
+		if err := ignoreNotFound(tx.DeleteRow(ctx, &model.SignInCode{EmailDigest: s.computeDigest(tx.user.Email)})); err != nil {
+			return err
+		}
+		return tx.DeleteRow(ctx, &tx.user)
+	})
+}
+
 func assignIfSet[Value any](target, value *Value) {
 	if value != nil {
 		*target = *value

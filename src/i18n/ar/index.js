@@ -1,3 +1,5 @@
+export { default as accountDeletion } from "./accountDeletion.json";
+export { default as appLock } from "./appLock.json";
 export { default as auth } from "./auth.json";
 export { default as card } from "./card.json";
 export { default as chat } from "./chat.json";
@@ -11,6 +13,7 @@ export { default as home } from "./home.json";
 export { default as indicators } from "./indicators.json";
 export { default as memory } from "./memory.json";
 export { default as paywall } from "./paywall.json";
+export { default as privacy } from "./privacy.json";
 export { default as reading } from "./reading.json";
 export { default as relationship } from "./relationship.json";
 export { default as settings } from "./settings.json";

@@ -3,6 +3,7 @@ import Globe from "lucide-react-native/icons/globe";
 import HandHeart from "lucide-react-native/icons/hand-heart";
 import LogOut from "lucide-react-native/icons/log-out";
 import MessageCircle from "lucide-react-native/icons/message-circle";
+import Trash from "lucide-react-native/icons/trash";
 
 import ListRow from "../../../components/ListRow";
 import RowGroup from "../../../components/RowGroup";
@@ -40,6 +41,13 @@ const AccountSettings = () => {
         onPress={() => navigation.navigate("Helplines")}
       />
       <ListRow icon={LogOut} title={t("settings.signOut")} onPress={signOut} />
+      <ListRow
+        icon={Trash}
+        color={colors.danger}
+        titleColor={colors.danger}
+        title={t("accountDeletion.title")}
+        onPress={() => navigation.navigate("DeleteAccount")}
+      />
     </RowGroup>
   );
 };
