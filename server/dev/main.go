@@ -38,7 +38,7 @@ func runServer() error {
 	defer stop()
 	variables := env.ToMap(os.Environ())
 	if *isTemporary {
-		storage, err := devserver.CreateTemporaryStorage(ctx)
+		storage, err := devserver.CreateTemporaryStorage(ctx, variables["DATABASE_URL"], variables["REDIS_URL"])
 		if err != nil {
 			return err
 		}

@@ -22,14 +22,15 @@ import (
 
 const usage = `Usage: lammah <command>
 
-  serve    Answer HTTP requests
-  worker   Run background jobs
-  migrate  Apply pending database migrations
+  serve       Answer HTTP requests
+  worker      Run background jobs
+  migrate     Apply pending database migrations
+  rotate-key  Re-encrypt stored content with the first key of ENCRYPTION_KEYS
 `
 
 type command func(ctx context.Context, application *app.App, config config.Config) error
 
-var commands = map[string]command{"serve": serveRequests, "worker": runWorker, "migrate": applyMigrations}
+var commands = map[string]command{"serve": serveRequests, "worker": runWorker, "migrate": applyMigrations, "rotate-key": rotateKey}
 
 func main() {
 	if len(os.Args) != 2 || commands[os.Args[1]] == nil {
@@ -88,4 +89,10 @@ func runWorker(ctx context.Context, application *app.App, _ config.Config) error
 
 func applyMigrations(ctx context.Context, application *app.App, _ config.Config) error {
 	return application.Store.ApplyMigrations(ctx)
+}
+
+func rotateKey(ctx context.Context, application *app.App, _ config.Config) error {
+	valueCount, err := application.Store.RotateEncryptionKey(ctx)
+	fmt.Printf("Re-encrypted %d values\n", valueCount)
+	return err
 }

@@ -21,6 +21,7 @@ import (
 // Server is a migrated application with its fakes. Handler includes the control routes.
 type Server struct {
 	*app.App
+	Variables     map[string]string
 	Listener      net.Listener
 	URL           string
 	Clock         *fake.Clock
@@ -46,6 +47,7 @@ func New(ctx context.Context, variables map[string]string, logger *slog.Logger, 
 		return nil, fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
 	}
 	server := &Server{
+		Variables:     variables,
 		Listener:      listener,
 		URL:           fmt.Sprintf("http://localhost:%d", listener.Addr().(*net.TCPAddr).Port),
 		Clock:         &fake.Clock{},

@@ -7,7 +7,6 @@ import (
 	"errors"
 	"fmt"
 	"net/url"
-	"os"
 	"strings"
 
 	"github.com/hibiken/asynq"
@@ -89,9 +88,10 @@ type TemporaryStorage struct {
 	RedisURL    string
 }
 
-// CreateTemporaryStorage uses the database lammah_test on the server of DATABASE_URL.
-func CreateTemporaryStorage(ctx context.Context) (TemporaryStorage, error) {
-	variables := ApplyDefaults(map[string]string{"DATABASE_URL": os.Getenv("DATABASE_URL"), "REDIS_URL": os.Getenv("REDIS_URL")})
+// CreateTemporaryStorage uses the database lammah_test on the server of serverURL. An empty URL
+// takes its dev default.
+func CreateTemporaryStorage(ctx context.Context, serverURL, redisURL string) (TemporaryStorage, error) {
+	variables := ApplyDefaults(map[string]string{"DATABASE_URL": serverURL, "REDIS_URL": redisURL})
 	databaseURL, err := url.Parse(variables["DATABASE_URL"])
 	if err != nil {
 		return TemporaryStorage{}, fmt.Errorf("parse DATABASE_URL: %w", err)

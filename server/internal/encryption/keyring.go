@@ -55,10 +55,15 @@ func buildHeader(key []byte) []byte {
 	return append([]byte(formatPrefix), digest[:keyIDLength]...)
 }
 
+// GetActiveHeader returns the bytes that every value under the active key starts with.
+func (k *Keyring) GetActiveHeader() []byte {
+	return bytes.Clone(k.activeHeader)
+}
+
 // Encrypt seals plaintext with the active key.
 func (k *Keyring) Encrypt(plaintext []byte) []byte {
 	aead := k.ciphersByHeader[string(k.activeHeader)]
-	return aead.Seal(bytes.Clone(k.activeHeader), nil, plaintext, k.activeHeader)
+	return aead.Seal(k.GetActiveHeader(), nil, plaintext, k.activeHeader)
 }
 
 // Decrypt opens ciphertext with the key that its header names.

@@ -26,9 +26,10 @@ type Object = map[string]any
 
 // Client calls the API, with Token when it is set.
 type Client struct {
-	Token  string
-	UserID uuid.UUID
-	server *Server
+	Token   string
+	UserID  uuid.UUID
+	server  *Server
+	baseURL string
 }
 
 // Response has been validated against openapi.yaml.
@@ -80,7 +81,7 @@ func (c *Client) BuildRequest(ctx context.Context, method, path string, body any
 		require.NoError(c.server.t, err)
 		contentType = "application/json"
 	}
-	request, err := http.NewRequestWithContext(ctx, method, c.server.URL+"/api/v1"+path, bytes.NewReader(content))
+	request, err := http.NewRequestWithContext(ctx, method, cmp.Or(c.baseURL, c.server.URL)+"/api/v1"+path, bytes.NewReader(content))
 	require.NoError(c.server.t, err)
 	request.Header.Set("Content-Type", contentType)
 	if c.Token != "" {

@@ -8,6 +8,9 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
+// eventTimeout is shorter than the ping interval, after which the server checks the token by itself.
+const eventTimeout = 25 * time.Second
+
 // EventStream is a WebSocket to /events.
 type EventStream struct {
 	connection *websocket.Conn
@@ -19,7 +22,7 @@ func (c *Client) DialEvents() EventStream {
 	connection, _, err := websocket.DefaultDialer.Dial(strings.Replace(c.server.URL, "http", "ws", 1)+"/api/v1/events", nil)
 	require.NoError(t, err)
 	t.Cleanup(func() { connection.Close() })
-	require.NoError(t, connection.SetReadDeadline(time.Now().Add(waitTimeout/2)))
+	require.NoError(t, connection.SetReadDeadline(time.Now().Add(eventTimeout)))
 	require.NoError(t, connection.WriteJSON(Object{"token": c.Token}))
 	return EventStream{connection}
 }
