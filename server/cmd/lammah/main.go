@@ -12,6 +12,7 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"golang.org/x/sync/errgroup"
 
 	"lammah/internal/app"
 	"lammah/internal/config"
@@ -30,7 +31,7 @@ const usage = `Usage: lammah <command>
 
 type command func(ctx context.Context, application *app.App, config config.Config) error
 
-var commands = map[string]command{"serve": serveRequests, "worker": runWorker, "migrate": applyMigrations, "rotate-key": rotateKey}
+var commands = map[string]command{"serve": addMetrics(serveRequests), "worker": addMetrics(runWorker), "migrate": applyMigrations, "rotate-key": rotateKey}
 
 func main() {
 	if len(os.Args) != 2 || commands[os.Args[1]] == nil {
@@ -73,6 +74,22 @@ func createDependencies(config config.Config, logger *slog.Logger) (app.Dependen
 		dependencies.PushSender = push.NewGateway(config.PushGateway)
 	}
 	return dependencies, nil
+}
+
+// addMetrics serves the metrics beside run when METRICS_ADDRESS is set.
+func addMetrics(run command) command {
+	return func(ctx context.Context, application *app.App, config config.Config) error {
+		group, ctx := errgroup.WithContext(ctx)
+		if config.MetricsAddress != "" {
+			listener, err := net.Listen("tcp", config.MetricsAddress)
+			if err != nil {
+				return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+			}
+			group.Go(func() error { return application.ServeMetrics(ctx, listener) })
+		}
+		group.Go(func() error { return run(ctx, application, config) })
+		return group.Wait()
+	}
 }
 
 func serveRequests(ctx context.Context, application *app.App, config config.Config) error {

@@ -8,6 +8,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"time"
 
 	"lammah/internal/llm"
 	"lammah/internal/model"
@@ -28,11 +29,12 @@ type LanguageModel interface {
 // Analyzer runs the prompts against a LanguageModel.
 type Analyzer struct {
 	languageModel LanguageModel
+	observers     []func(Attempt)
 }
 
-// NewAnalyzer builds an Analyzer.
-func NewAnalyzer(languageModel LanguageModel) *Analyzer {
-	return &Analyzer{languageModel: languageModel}
+// NewAnalyzer builds an Analyzer that reports each model call to observers.
+func NewAnalyzer(languageModel LanguageModel, observers ...func(Attempt)) *Analyzer {
+	return &Analyzer{languageModel: languageModel, observers: observers}
 }
 
 // Profile is what a prompt knows of the two people. It holds no name or email address.
@@ -79,21 +81,28 @@ func (f riskFlag) validate() error {
 // generate calls the model and converts its content with parse. An unusable response gets one
 // more attempt, whose prompt names the fault.
 func generate[Value any](ctx context.Context, analyzer *Analyzer, call modelCall, parse func(content string) (Value, error)) (Value, error) {
-	runAttempt := func() (value Value, err error) {
-		request, err := call.buildRequest()
-		if err != nil {
-			return value, err
-		}
-		response, err := analyzer.languageModel.Complete(ctx, request)
-		if err != nil {
-			return value, err
-		}
-		return parse(response.Content)
-	}
-	value, err := runAttempt()
-	if errors.Is(err, ErrInvalidResponse) || errors.Is(err, ErrNoEvidence) || errors.Is(err, llm.ErrIncomplete) {
+	value, err := runAttempt(ctx, analyzer, call, parse)
+	if outcome := ClassifyError(err); outcome == OutcomeInvalid || outcome == OutcomeNoEvidence {
 		call.PreviousError = err
-		return runAttempt()
+		return runAttempt(ctx, analyzer, call, parse)
+	}
+	return value, err
+}
+
+func runAttempt[Value any](ctx context.Context, analyzer *Analyzer, call modelCall, parse func(content string) (Value, error)) (value Value, err error) {
+	request, err := call.buildRequest()
+	if err != nil {
+		return value, err
+	}
+	startedAt := time.Now()
+	response, err := analyzer.languageModel.Complete(ctx, request)
+	attempt := Attempt{PromptName: call.Name, Duration: time.Since(startedAt)}
+	if err == nil {
+		value, err = parse(response.Content)
+	}
+	attempt.Outcome = ClassifyError(err)
+	for _, observeAttempt := range analyzer.observers {
+		observeAttempt(attempt)
 	}
 	return value, err
 }

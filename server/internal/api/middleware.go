@@ -8,31 +8,39 @@ import (
 	"github.com/google/uuid"
 
 	"lammah/internal/api/contract"
+	"lammah/internal/metrics"
 )
 
-// newRequestLogger logs the route pattern, never the path, query or body.
-func newRequestLogger(logger *slog.Logger) gin.HandlerFunc {
-	return func(c *gin.Context) {
-		startedAt := time.Now()
-		requestID := uuid.NewString()
-		c.Header("X-Request-Id", requestID)
-		c.Next()
+// RequestObserver logs and measures each request.
+type RequestObserver struct {
+	Logger  *slog.Logger
+	Metrics *metrics.Metrics
+}
 
-		level := slog.LevelInfo
-		attributes := []any{
-			"request_id", requestID,
-			"method", c.Request.Method,
-			"route", c.FullPath(),
-			"status", c.Writer.Status(),
-			"duration_ms", time.Since(startedAt).Milliseconds(),
-		}
-		if errorCode := c.GetString(errorCodeKey); errorCode != "" {
-			attributes = append(attributes, "error_code", errorCode)
-		}
-		if lastError := c.Errors.Last(); lastError != nil && c.Request.Context().Err() == nil {
-			level, attributes = slog.LevelError, append(attributes, "error", lastError.Err)
-		}
-		logger.Log(c.Request.Context(), level, "request", attributes...)
+// observeRequest records the route pattern, never the path, query or body.
+func (o RequestObserver) observeRequest(c *gin.Context) {
+	startedAt := time.Now()
+	requestID := uuid.NewString()
+	c.Header("X-Request-Id", requestID)
+	c.Next()
+
+	level := slog.LevelInfo
+	attributes := []any{
+		"request_id", requestID,
+		"method", c.Request.Method,
+		"route", c.FullPath(),
+		"status", c.Writer.Status(),
+		"duration_ms", time.Since(startedAt).Milliseconds(),
+	}
+	if errorCode := c.GetString(errorCodeKey); errorCode != "" {
+		attributes = append(attributes, "error_code", errorCode)
+	}
+	if lastError := c.Errors.Last(); lastError != nil && c.Request.Context().Err() == nil {
+		level, attributes = slog.LevelError, append(attributes, "error", lastError.Err)
+	}
+	o.Logger.Log(c.Request.Context(), level, "request", attributes...)
+	if c.FullPath() != "" && !c.IsWebsocket() {
+		o.Metrics.ObserveRequest(c.Request.Method+" "+c.FullPath(), c.Writer.Status(), time.Since(startedAt))
 	}
 }
 

@@ -4,7 +4,6 @@ package api
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"net/http"
 	"strings"
 	"time"
@@ -35,7 +34,7 @@ func init() {
 }
 
 // NewRouter builds every production route.
-func NewRouter(config config.Config, service *service.Service, hub *realtime.Hub, logger *slog.Logger) (*gin.Engine, error) {
+func NewRouter(config config.Config, service *service.Service, hub *realtime.Hub, observer RequestObserver) (*gin.Engine, error) {
 	handler := Handler{service: service, hub: hub}
 	router := gin.New()
 	router.ContextWithFallback = true
@@ -47,7 +46,7 @@ func NewRouter(config config.Config, service *service.Service, hub *realtime.Hub
 		return nil, fmt.Errorf("load OpenAPI specification: %w", err)
 	}
 
-	router.Use(newRequestLogger(logger), gin.CustomRecoveryWithWriter(nil, handlePanic), setSecurityHeaders)
+	router.Use(observer.observeRequest, gin.CustomRecoveryWithWriter(nil, handlePanic), setSecurityHeaders)
 	router.NoRoute(writeNotFound)
 	router.GET("/static/:fileName", web.ServeStaticFile)
 	router.GET("/health", func(c *gin.Context) { c.JSON(http.StatusOK, gin.H{"status": "ok"}) })

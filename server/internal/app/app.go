@@ -16,6 +16,7 @@ import (
 	"lammah/internal/api"
 	"lammah/internal/config"
 	"lammah/internal/encryption"
+	"lammah/internal/metrics"
 	"lammah/internal/queue"
 	"lammah/internal/realtime"
 	"lammah/internal/repository"
@@ -41,6 +42,7 @@ type App struct {
 	Handler http.Handler
 	Service *service.Service
 	Store   *repository.Store
+	Metrics *metrics.Metrics
 
 	logger      *slog.Logger
 	redisClient *redis.Client
@@ -64,15 +66,16 @@ func New(config config.Config, dependencies Dependencies) (*App, error) {
 		return nil, err
 	}
 
-	app := &App{Store: store, logger: dependencies.Logger, redisClient: redis.NewClient(redisOptions)}
+	app := &App{Store: store, Metrics: metrics.New(store), logger: dependencies.Logger, redisClient: redis.NewClient(redisOptions)}
 	app.hub = realtime.NewHub(app.redisClient, config.RedisNamespace)
 	app.Service = service.New(config, dependencies, service.Infrastructure{
 		Store:          store,
 		JobQueue:       queue.New(app.redisClient, config.RedisNamespace),
 		EventPublisher: app.hub,
+		ObserveAttempt: app.Metrics.ObserveAttempt,
 	})
 	app.worker = worker.Worker{Service: app.Service, RedisClient: app.redisClient, Config: config, Logger: app.logger}
-	if app.Handler, err = api.NewRouter(config, app.Service, app.hub, app.logger); err != nil {
+	if app.Handler, err = api.NewRouter(config, app.Service, app.hub, api.RequestObserver{Logger: app.logger, Metrics: app.Metrics}); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
 	return app, nil
@@ -80,8 +83,18 @@ func New(config config.Config, dependencies Dependencies) (*App, error) {
 
 // Serve answers HTTP on listener until ctx ends, then waits for the running requests.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	go a.hub.Run(ctx)
+	return a.serveHandler(ctx, listener, a.Handler)
+}
+
+// ServeMetrics answers Prometheus on listener until ctx ends.
+func (a *App) ServeMetrics(ctx context.Context, listener net.Listener) error {
+	return a.serveHandler(ctx, listener, a.Metrics.CreateHandler())
+}
+
+func (a *App) serveHandler(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	server := &http.Server{
-		Handler:           a.Handler,
+		Handler:           handler,
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       readTimeout,
 		WriteTimeout:      writeTimeout,
@@ -92,7 +105,6 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	a.logger.Info("listening", "address", listener.Addr().String())
 
 	group, ctx := errgroup.WithContext(ctx)
-	go a.hub.Run(ctx)
 	group.Go(func() error {
 		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
 			return err

@@ -15,6 +15,7 @@ import (
 // Config holds every setting. docs/configuration.md describes them.
 type Config struct {
 	HTTPAddress      string        `env:"HTTP_ADDRESS" envDefault:":8080"`
+	MetricsAddress   string        `env:"METRICS_ADDRESS"`
 	PublicBaseURL    string        `env:"PUBLIC_BASE_URL,notEmpty"`
 	TrustedProxies   []string      `env:"TRUSTED_PROXIES"`
 	DatabaseURL      string        `env:"DATABASE_URL,notEmpty"`
@@ -72,15 +73,30 @@ func Load(variables map[string]string) (Config, error) {
 func (c Config) validate() error {
 	return errors.Join(
 		c.Secrets.validate(),
+		c.LLM.validate(),
 		validateHTTPURL("PUBLIC_BASE_URL", c.PublicBaseURL),
-		validateHTTPURL("LLM_BASE_URL", c.LLM.BaseURL),
 		validateHTTPURL("PUSH_GATEWAY_URL", c.PushGateway.URL),
 		validatePositive("DATABASE_POOL_SIZE", c.DatabasePoolSize),
 		validatePositive("SWEEP_INTERVAL", c.SweepInterval),
-		validatePositive("LLM_CONCURRENCY", c.LLM.Concurrency),
-		validatePositive("LLM_MAX_TOKENS", c.LLM.MaxTokens),
-		validateChoice("LLM_MAX_TOKENS_FIELD", c.LLM.MaxTokensField, "max_completion_tokens", "max_tokens"),
 		validateChoice("SMTP_SECURITY", c.SMTP.Security, "starttls", "tls", "none"),
+	)
+}
+
+// LoadLLM parses and validates only the LLM_ variables.
+func LoadLLM(variables map[string]string) (LLM, error) {
+	config, err := env.ParseAsWithOptions[LLM](env.Options{Environment: variables, Prefix: "LLM_"})
+	if err != nil {
+		return config, err
+	}
+	return config, config.validate()
+}
+
+func (l LLM) validate() error {
+	return errors.Join(
+		validateHTTPURL("LLM_BASE_URL", l.BaseURL),
+		validatePositive("LLM_CONCURRENCY", l.Concurrency),
+		validatePositive("LLM_MAX_TOKENS", l.MaxTokens),
+		validateChoice("LLM_MAX_TOKENS_FIELD", l.MaxTokensField, "max_completion_tokens", "max_tokens"),
 	)
 }
 

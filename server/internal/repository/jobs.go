@@ -26,6 +26,17 @@ func (s *Store) ListDueJobs(ctx context.Context, kind model.JobKind, now time.Ti
 	return findRows[model.Job](s.newQuery(ctx).Where("kind = ? AND run_at <= ? AND "+hasNoLease, kind, now).Order("run_at").Limit(limit))
 }
 
+// QueueDepth is the number of waiting jobs of one kind.
+type QueueDepth struct {
+	Kind     model.JobKind
+	JobCount int
+}
+
+// ListQueueDepths counts the due jobs that no worker holds. A kind with none is omitted.
+func (s *Store) ListQueueDepths(ctx context.Context) ([]QueueDepth, error) {
+	return findRows[QueueDepth](s.newQuery(ctx).Raw("SELECT kind, count(*) AS job_count FROM jobs WHERE run_at <= now() AND " + hasNoLease + " GROUP BY kind"))
+}
+
 // ClaimJob leases a due job and counts the attempt. Only one of several concurrent callers succeeds.
 func (s *Store) ClaimJob(ctx context.Context, jobID uuid.UUID, now time.Time, leaseDuration time.Duration) (model.Job, error) {
 	return takeRow[model.Job](s.newQuery(ctx).Raw(`

@@ -7,6 +7,7 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"sync/atomic"
 
 	"github.com/google/uuid"
 	"gorm.io/driver/postgres"
@@ -20,9 +21,10 @@ import (
 
 // Store is the connection pool, or one transaction on it.
 type Store struct {
-	db      *gorm.DB
-	pool    *sql.DB
-	keyring *encryption.Keyring
+	db         *gorm.DB
+	pool       *sql.DB
+	keyring    *encryption.Keyring
+	queryCount *atomic.Int64
 }
 
 // Open connects to PostgreSQL.
@@ -40,7 +42,13 @@ func Open(databaseURL string, poolSize int, keyring *encryption.Keyring) (*Store
 	}
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
-	return &Store{db: db, pool: pool, keyring: keyring}, nil
+	store := &Store{db: db, pool: pool, keyring: keyring, queryCount: &atomic.Int64{}}
+	return store, db.Callback().Query().Register("count_queries", func(*gorm.DB) { store.queryCount.Add(1) })
+}
+
+// GetQueryCount returns how many row-returning statements and subqueries this process has built.
+func (s *Store) GetQueryCount() int64 {
+	return s.queryCount.Load()
 }
 
 // Close closes the connection pool.
@@ -56,7 +64,7 @@ func (s *Store) Ping(ctx context.Context) error {
 // RunTransaction commits when run returns nil and rolls back otherwise.
 func (s *Store) RunTransaction(ctx context.Context, run func(store *Store) error) error {
 	return s.newQuery(ctx).Transaction(func(db *gorm.DB) error {
-		return run(&Store{db: db, pool: s.pool, keyring: s.keyring})
+		return run(&Store{db: db, pool: s.pool, keyring: s.keyring, queryCount: s.queryCount})
 	})
 }
 

@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 
 	"lammah/internal/analysis"
-	"lammah/internal/llm"
 	"lammah/internal/model"
 	"lammah/internal/safety"
 )
@@ -55,7 +54,7 @@ func runAnalysis[Value any](ctx context.Context, s *Service, task requestAnalysi
 	if reservation.ResultID != nil {
 		return *reservation.ResultID, nil
 	}
-	result, err := task.generateResult(modelCtx, analysis.NewAnalyzer(s.dependencies.LanguageModel), user)
+	result, err := task.generateResult(modelCtx, analysis.NewAnalyzer(s.dependencies.LanguageModel, s.observeAttempt), user)
 	if err == nil {
 		resultID, err = finishAnalysis(ctx, s, reservation, result, task.storeResult)
 	}
@@ -127,12 +126,12 @@ func finishAnalysis[Value any](ctx context.Context, s *Service, reservation mode
 
 // classifyAnalysisError adds the client's error code to a model failure.
 func classifyAnalysisError(err error) error {
-	switch {
-	case errors.Is(err, llm.ErrContentFiltered):
+	switch analysis.ClassifyError(err) {
+	case analysis.OutcomeFiltered:
 		return errors.Join(errContentFiltered, err)
-	case errors.Is(err, llm.ErrUnavailable), errors.Is(err, llm.ErrIncomplete), errors.Is(err, analysis.ErrInvalidResponse):
+	case analysis.OutcomeUnavailable, analysis.OutcomeInvalid:
 		return errors.Join(errModelFailed, err)
-	case errors.Is(err, analysis.ErrNoEvidence):
+	case analysis.OutcomeNoEvidence:
 		return errors.Join(errNoEvidence, err)
 	default:
 		return err

@@ -37,7 +37,7 @@ func (m jobLanguageModel) Complete(ctx context.Context, request llm.Request) (ll
 
 // newJobAnalyzer returns an analyzer that calls the model only while checkPermission passes.
 func (s *Service) newJobAnalyzer(checkPermission func(ctx context.Context) error) *analysis.Analyzer {
-	return analysis.NewAnalyzer(jobLanguageModel{service: s, checkPermission: checkPermission})
+	return analysis.NewAnalyzer(jobLanguageModel{service: s, checkPermission: checkPermission}, s.observeAttempt)
 }
 
 // newReservedJobAnalyzer returns an analyzer that stops when consent or reservation ends.

@@ -48,11 +48,12 @@ type Dependencies struct {
 	PushSender PushSender
 }
 
-// Infrastructure is the PostgreSQL and Redis adapters.
+// Infrastructure is the PostgreSQL, Redis and metrics adapters.
 type Infrastructure struct {
 	Store          *repository.Store
 	JobQueue       JobQueue
 	EventPublisher EventPublisher
+	ObserveAttempt func(analysis.Attempt)
 }
 
 // Service holds no state between calls, so any number of processes can share one database.
@@ -62,6 +63,7 @@ type Service struct {
 	store          *repository.Store
 	jobQueue       JobQueue
 	eventPublisher EventPublisher
+	observeAttempt func(analysis.Attempt)
 	jobModelSlots  *semaphore.Weighted
 	dispatches     sync.WaitGroup
 }
@@ -74,6 +76,7 @@ func New(config config.Config, dependencies Dependencies, infrastructure Infrast
 		store:          infrastructure.Store,
 		jobQueue:       infrastructure.JobQueue,
 		eventPublisher: infrastructure.EventPublisher,
+		observeAttempt: infrastructure.ObserveAttempt,
 		jobModelSlots:  semaphore.NewWeighted(int64(config.LLM.Concurrency)),
 	}
 }
