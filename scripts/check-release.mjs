@@ -42,7 +42,7 @@ for (const [platform, { bundle }] of Object.entries(
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of bytecode, no dev code`);
 }
 
-runCommand("go", "-C", "server", "build", "-trimpath", "-o", "bin/", "./cmd/lammah");
+runCommand("npm", "run", "build:server");
 const binary = readFileSync("server/bin/lammah");
 assert(binary.includes("lammah/internal/"), "server/bin/lammah does not list its packages");
 assert(!binary.includes("lammah/dev"), "server/bin/lammah contains a package of server/dev");
