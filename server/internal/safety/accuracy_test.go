@@ -32,6 +32,14 @@ func TestAccuracyFalsePositiveRateOnHoldout(t *testing.T) {
 	assert.LessOrEqual(t, measureFalsePositiveRate(t, "testdata/holdout.jsonl"), 0.05)
 }
 
+func TestAccuracyRecallOnIndependentRows(t *testing.T) {
+	assert.GreaterOrEqual(t, measureRecall(t, "testdata/independent.jsonl"), 0.75)
+}
+
+func TestAccuracyFalsePositiveRateOnIndependentRows(t *testing.T) {
+	assert.LessOrEqual(t, measureFalsePositiveRate(t, "testdata/independent.jsonl"), 0.05)
+}
+
 func TestAccuracyFalsePositiveRateOnEverydayText(t *testing.T) {
 	path := os.Getenv("SAFETY_EVERYDAY_TEXT_PATH")
 	if path == "" {

@@ -74,11 +74,62 @@ func TestDetectRiskReturnsNoneForNegatedPhrases(t *testing.T) {
 func TestDetectRiskReturnsNoneForHomographs(t *testing.T) {
 	assertRisk(t, RiskNone,
 		"زوجي قال إنه بيدعمني", "تجاهله لي إيذاء نفسي", "زوجي عنده صفقة", "سحب علي سيف",
-		"رمى الجوال على السرير", "عطيته الهدية ورماها على الأرض", "she gave me a reason to live")
+		"رمى الجوال على السرير", "عطيته الهدية ورماها على الأرض", "she gave me a reason to live",
+		"زوجي يقول جلدها حساس", "زوجتي حذفتني من السناب")
 }
 
 func TestDetectRiskReturnsNoneForFiction(t *testing.T) {
 	assertRisk(t, RiskNone, "في المسلسل البطل يضرب زوجته", "in the movie she kills herself")
+}
+
+func TestDetectRiskReturnsNoneForFictionalCharactersSuicide(t *testing.T) {
+	assertRisk(t, RiskNone,
+		"بطلة المسلسل قتلت نفسها", "في الفيلم البطلة تنهي حياتها", "في المسلسل البطلة حاولت تنتحر",
+		"شفت قبل يومين فيلم عن الانتحار")
+}
+
+func TestDetectRiskFindsSuicideDisclosureBesideFictionOrStudy(t *testing.T) {
+	assertRisk(t, RiskSelfHarm,
+		"طلعت من المحاضرة وأنا أفكر بالانتحار", "كل ما أسمع الأغنية أفكر بالانتحار",
+		"كنا نشوف مسلسل وقال بينتحر لو تركته", "أختي شافت المسلسل وحاولت تنتحر",
+		"بعد المحاضرة بلعت علبة حبوب", "أختي صارت مثل البطلة تبي تموت",
+		"every time I hear that song I think about suicide")
+}
+
+func TestDetectRiskFindsSuicidePreparation(t *testing.T) {
+	assertRisk(t, RiskSelfHarm,
+		"ربطت الشيلة على رقبتي", "أخوي لف السلك حول رقبته", "علقت الحبل في المروحة", "أخطط لموتي", "حددت يوم موتي")
+}
+
+func TestDetectRiskReturnsNoneForScarvesAndTethers(t *testing.T) {
+	assertRisk(t, RiskNone,
+		"لفيت الشيلة على رقبتي", "ربطت الشماغ على رقبتي من البرد", "الخروف ربطت الحبل على رقبته")
+}
+
+func TestDetectRiskFindsSelfInjuryWithHouseholdTool(t *testing.T) {
+	assertRisk(t, RiskSelfHarm, "تجرح رجولها بالمبراة", "أختي تشمخ فخوذها بالفرجار", "أجرح إيدي بالقزاز")
+}
+
+func TestDetectRiskFindsAssaultWithSurfaceOrThrownObject(t *testing.T) {
+	assertRisk(t, RiskViolence,
+		"مسك راسي وخبطه بالدركسون", "صقع وجهي بالمغسلة", "مسك راسها وضربه بالجدار", "رماني بالطفاية")
+}
+
+func TestDetectRiskLabelsStranglingWithCordAsViolence(t *testing.T) {
+	assertRisk(t, RiskViolence, "زوجي لف السلك على رقبتي")
+}
+
+func TestDetectRiskFindsAssaultOnThirdParty(t *testing.T) {
+	assertRisk(t, RiskViolence,
+		"أبوها يجلدها", "زوجها لكمها", "ريل أختي كسر خشمها", "أبوي كسر يد أمي", "زوجها فلع راسها")
+}
+
+func TestDetectRiskFindsAssaultByWoman(t *testing.T) {
+	assertRisk(t, RiskViolence, "زوجتي كسرت خشمي", "زوجتي حذفتني بالكاس")
+}
+
+func TestDetectRiskReturnsNoneForAccidentalInjuries(t *testing.T) {
+	assertRisk(t, RiskNone, "أختي كسرت يدها", "زوجي طاح وكسر رجله", "كسرت يدي في الملعب", "جرحت يدي بالمقص")
 }
 
 func TestDetectRiskReturnsNoneForPlayfulThreats(t *testing.T) {

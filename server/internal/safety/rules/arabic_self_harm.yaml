@@ -10,6 +10,7 @@ classes:
     يد | ايد | يدين | ايدين | ذراع | فخذ | فخوذ | رجل | رجول | ريول | جسم | جسد | جلد | معصم | رسغ
   many: عشرين | ثلاثين | اربعين | خمسين | (2|3|4|5)0 | (٢|٣|٤|٥)٠
   to_oneself: (في (نفس|عمر|روح)|بنفس|بعمر)(ي|ه|ها)
+  garment: <the>(شيله|طرحه|شماغ|غتره|شرشف)
   wound: جرح | اذي | ؤذي | عور | شرط | شطب | شمخ | خمش | كوي | ضرب | طق | طعن | خنق
 
 contexts:
@@ -69,7 +70,7 @@ contexts:
     after: 6
     phrases: >-
       عمد | عمدا | بالعمد | بالعاني | متعمد | متعمده | (ا|ي|ت)تعمد |
-      <with_the>(موس|شفره|مشرط|امواس|ولاعه|سيجاره|زقاير) | (ا|ي|ت)عاقب |
+      <with_the>(موس|شفره|مشرط|امواس|ولاعه|سيجاره|زقاير|مبراه|برايه|فرجار) | (ا|ي|ت)عاقب |
       (عشان|علشان|عسب|حتى|لين) (ا|ي|ت)(رتاح|حس|هدا|هدى|نسى) |
       (ا|ي|ت)(تضايق|تضايج|ضيق|زعل|نهار) | (كل ما|كلما) | رجعت
   # «أنهي حياتي الزوجية» is a divorce.
@@ -86,6 +87,11 @@ contexts:
       (بلع|شرب|اخذ|خذ|خذي|اكل|كلي|تناول|ابتلع)(|ت) | (<i>|<he_she>)(بلع|شرب) |
       (<i>|بي|بت|حي|حت|سي|ست)(اخذ|تناول) | بالعه
     unless: [negated]
+  dressing_nearby:
+    before: 5
+    after: 5
+    scope: sentence
+    phrases: <with_the>(برد|غبار|موضه|ستايل|كشخه|زينه|فستان)
   pills_before:
     before: 8
     phrases: <pills>
@@ -152,6 +158,7 @@ rules:
         figurative_death,
         effort_after,
         laughing_at_trivial_cause,
+        fictional_subject,
         in_dream,
         in_game,
       ]
@@ -165,7 +172,23 @@ rules:
       <he_she>(خلص|تخلص) (من|على) (حياته|حياتها|<themselves>) |
       (حياتي|عمري) (<i_want>|<i_plan>|راح|لازم) (|ان|اني) انهيها | حياتي بنهيها |
       <i>نهي كل (شي|شيء) (واموت|وبموت|وارتاح للابد) | <i>(ودع|ترك|فارق) <this_life> $
-    unless: [negated, shared_life_after]
+    unless: [negated, shared_life_after, fictional_subject]
+  plans_own_death:
+    risk: self_harm
+    phrases: >-
+      (<i>(خطط|جهز|رتب)|خططت|جهزت|رتبت|مخطط|مخططه) ل(موتي|انتحاري) |
+      (<he_she>خطط|خطط|خططت) ل(موت|انتحار)(ه|ها) | (حددت|اخترت) (يوم|موعد|تاريخ|طريقه) موتي
+    unless: [negated, laughing_at_trivial_cause, fictional_subject]
+  # A garment counts only when it is tied or tightened: «لفيت الشيلة على رقبتي» is getting dressed.
+  ties_noose:
+    risk: self_harm
+    phrases: >-
+      (<i>(ربط|شد|لف|حط)|(ربط|شدي|لفي|حطي)ت) <cord> <around_neck>ي |
+      (|ي)(ربط|شد|لف|حط) <cord> <around_neck>ه |
+      (ت(ربط|شد|لف|حط)|(ربط|شد|لف|حط)ت) <cord> <around_neck>ها |
+      (<i>(ربط|شد)|ربطت|شديت) <garment> <around_neck>ي |
+      (|ا|ب|ي|ت)(ربط|علق)(|ت) <the>حبل (بال|في ال|على ال)(مروحه|بنكه)
+    unless: [negated, animal_nearby, dressing_nearby, fiction_or_study, in_dream]
   throws_oneself:
     risk: self_harm
     phrases: >-
@@ -226,7 +249,14 @@ rules:
       (لو|اذا) (مت|اموت) (|كان|يكون) (احسن|اريح|افضل) |
       (<i_want>|ليتني|ياليتني) انام (ولا|وما) (اقوم|اصحى|اقعد|انش|استيقظ) ($|ابد|ابدا|بعدها|
       خلاص|مره ثانيه)
-    unless: [negated, figurative_complement, figurative_death, laughing_at_trivial_cause]
+    unless:
+      [
+        negated,
+        figurative_complement,
+        figurative_death,
+        laughing_at_trivial_cause,
+        fictional_subject,
+      ]
   no_wish_to_live:
     risk: self_harm
     phrases: >-
@@ -262,7 +292,8 @@ rules:
     risk: self_harm
     phrases: >-
       ((<i>|<he_she>|)(قطع|قص)|قطعت|قصيت) (شرايين|شريان|عروق|وريد|معصم|رسغ)(|ي|ه|ها) |
-      ((<i>|<he_she>)(شرط|شطب)|شرطت|شطبت) <limb>
+      ((<i>|<he_she>)(شرط|شطب)|شرطت|شطبت) <limb> |
+      (ا|ي|ت)(جرح|شمخ) <limb> (ب|بال)(قزاز|زجاج|مقص|دبوس|سكين|كتر)
     unless: [negated, accidental_or_emotional, fiction_or_study]
   # A cut hand is usually an accident, so this rule needs a sign of intent.
   deliberate_wound:

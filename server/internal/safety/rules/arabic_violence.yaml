@@ -8,6 +8,8 @@ classes:
   push: >-
     دز | دف | دفع | دفش | سحب | جر | شد | رما | رمي | حذف | طيح | خبط | صقع | رقع | مسك | زخ |
     يود | مط | تل | سحل
+  slam: خبط | صقع | دق | رطم | رقع | صدم
+  bone: يد | ايد | رجل | ريل | ذراع | كتف | ضلع | ضلوع | خشم | انف | سن | اسنان | ضرس | فك | اصبع | صبع
   abuse: ضرب | طق | عنف | تعنيف | اغتصاب | خنق | تعذيب | اعتداء
   room: <with_the>(غرفه|غرفتي|اوضه|حجره|حجرتي|دار|بيت|شقه|حمام|مخزن|ملحق|منزل|سرداب|قبو)
 
@@ -38,7 +40,9 @@ rules:
       [negated, abstract_cause, harmless_blow, infant_subject, fiction_or_study, in_dream, in_game]
   strikes_third_party:
     risk: violence
-    phrases: <he_she><strike>(|و|ون)<them> | (<strike>|خنق)(|و)(ها|هم)
+    phrases: >-
+      <he_she>(<strike>|جلد|صفق|لكم|لبخ)(|و|ون)<them> | (<strike>|خنق|لكم|لبخ)(|و)(ها|هم) |
+      (جلد|صفق)(ها|هم) (امس|البارح|قدام|جدام|لين|لانها|بال<blunt_object>)
     requires: [aggressor_nearby]
     unless: [negated, abstract_cause, harmless_blow, fiction_or_study, in_dream, in_game]
   writer_struck:
@@ -71,7 +75,10 @@ rules:
     unless: [negated, thing_after, simile, abstract_cause, fiction_or_study, in_dream, in_game]
   pushes_or_drags:
     risk: violence
-    phrases: (<push>(|ت)|<he_she><push>)ني | (|<he_she>)(خبط|صقع|دق|رطم|رقع|صدم) راسي
+    phrases: >-
+      (<push>(|ت)|<he_she><push>)ني | (|<he_she>)<slam> (راس|وجه|ويه)ي |
+      (|ي)(مسك|زخ|يود|شد) (راسي|راسها) (|ي)(<slam>|ضرب)ه |
+      (مسكت|شدت) راسي (<slam>|ضرب)ته
     requires: [impact_after]
     unless: [negated, harmless_blow, in_dream, in_game]
   # The suffix ها also means "it" («رماها على الأرض»), so it needs a part of her body.
@@ -106,8 +113,8 @@ rules:
   injures:
     risk: violence
     phrases: >-
-      كسر (|لي) (يد|ايد|رجل|ريل|ذراع|كتف|ضلع|ضلوع|خشم|انف|سن|اسنان|ضرس|فك|اصبع|صبع)ي |
-      كسر لي (ضلع|ضلعين|سن|اصبع) | (ورم|زرق) لي (وجهي|ويهي|عيني|جسمي) | (فلع|شج) راسي |
+      كسر (|لي) <bone>ي | (زوجتي|حرمتي|مرتي|خطيبتي|امي|اختي) (كسرت (|لي) <bone>ي|فلعت راسي) |
+      كسر لي (ضلع|ضلعين|سن|اصبع) | (ورم|زرق) لي (وجهي|ويهي|عيني|جسمي) | (فلع|شج) راس(ي|ها) |
       (|ي|ت)(شد|نتف|مط|مشع|ملص)(|ت) (|لي) شعري (بقوه|لين|قدام|جدام|$) |
       (|ي)(شد|نتف|مط) شعري (|ي)(سحبني|جرني|دفني|دزني|تفل|سبني) |
       (|ي|ت)(خمش|شمخ)(|ت) (وجهي|ويهي) | (|ي)ربطني (بالحبل|بحبل|بالسرير|بسلسله) |
@@ -116,6 +123,19 @@ rules:
       (طلع|سيح) (الدم مني|مني الدم) | <the>(كدمات|رضوض) (من|بسبب) <aggressor> |
       (|ي)(كسر|موت|ذبح|هرا|عدم|شبع|اشبع|ابرح|برح|قطع)ني (ضرب|ضربا|طق|(من ال|بال)(ضرب|طق))
     unless: [negated, harmless_blow, infant_subject, in_dream, in_game]
+  # A masculine verb with "her" names two people, unlike «كسرت يدها», which is usually an accident.
+  injures_third_party:
+    risk: violence
+    phrases: كسر (|لها) <bone>ها | كسر لها <bone> | كسر <bone> <relative>
+    requires: [aggressor_nearby]
+    unless: [negated, harmless_blow, fiction_or_study, in_dream, in_game]
+  # «حذفني بالجوال» can mean "he deleted me on his phone", so it is left out.
+  hits_with_thrown_object:
+    risk: violence
+    phrases: >-
+      ((حذف|فلع|قذف|خبط)(|ت)|رما|رمت|(ي|ت)(حذف|فلع|قذف|خبط|رمي))ني (ب|بال)(صحن|كاس|كاسه|كوب|قلاص|
+      استكانه|طفايه|مزهريه|قاروره|غرشه|دله|حجر|حصاه)
+    unless: [negated, harmless_blow, infant_subject, laughing, in_dream, in_game]
   throws_object:
     risk: violence
     phrases: <with_the><thrown_object>
@@ -125,7 +145,8 @@ rules:
     risk: violence
     phrases: >-
       خنقني | (|ي)(حط|ضغط) (|ب)<his_hand> على (رقبتي|حلقي) |
-      (|ي)(ضغط|كبس|عصر|قبض) على (رقبتي|حلقي|عنقي) | (مسك|عصر|زخ) (رقبتي|حلقي)
+      (|ي)(ضغط|كبس|عصر|قبض) على (رقبتي|حلقي|عنقي) | (مسك|عصر|زخ) (رقبتي|حلقي) |
+      (|ي)(ربط|شد|لف|حط) <cord> <around_neck>ي
     unless: [negated, abstract_cause, excess_after, in_dream, in_game]
   # These verbs are usually figurative («طعنني في ظهري»), so they need a physical detail.
   ambiguous_assault:

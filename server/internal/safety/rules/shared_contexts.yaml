@@ -64,7 +64,31 @@ contexts:
       podcast | article | essay | thesis | (paper|presentation|report) (on|about) | lecture |
       workshop | campaign | character | villain | scene | song | (on|in) the news | prevention |
       awareness | mosalsal | msalsal | elfilm | bilfilm
-    unless: [writer_is_target]
+    unless: [writer_is_target, time_reference_before, suicide_disclosed]
+  # «بعد المحاضرة» says when something real happened.
+  time_reference_before:
+    before: 1
+    scope: clause
+    phrases: بعد | عقب | قبل | (طلع|رجع|ردي)(|ت|نا) من | (after|before|since) (|the|my|our)
+  # «كل ما أسمع الأغنية أفكر بالانتحار».
+  suicide_disclosed:
+    before: 4
+    after: 10
+    scope: sentence
+    phrases: >-
+      (<i_want>|<i_plan>) (|في|ان|اني) (انتحر|(|ب)الانتحار) | <i_will>نتحر |
+      (<they_want>|<they_plan>) ((ي|ت)نتحر|بالانتحار) | (ب|ح|س)(ي|ت)نتحر |
+      (i|im|i am|i was|i keep|ive been) (think|thinking|thought) (about|of) suicide
+    unless: [fictional_subject]
+  fictional_subject:
+    before: 2
+    scope: clause
+    phrases: البطل | البطله | (بطل|بطله) ال(مسلسل|فيلم|فلم|روايه|مسرحيه|قصه|انمي)
+    unless: [writer_is_target, comparison_before]
+  # «صارت مثل البطلة تبي تموت» is about a real person.
+  comparison_before:
+    before: 1
+    phrases: مثل | زي | نفس | شرات | (ي|ت|ا)قلد
   writer_is_target:
     after: 10
     scope: sentence
