@@ -172,3 +172,36 @@ func TestARiskInAnImportKeepsTheCardAndIsNotCharged(t *testing.T) {
 	require.Equal(t, chatImport.Card, relationship.GetImport(chatImport.ID).Card)
 	require.Equal(t, 1, relationship.GetQuota().Remaining.Imports)
 }
+
+func TestAThrottledImportFinishesAsLongAsItAdvances(t *testing.T) {
+	server := harness.StartServer(t, map[string]string{"LLM_CONCURRENCY": "1"})
+	relationship := server.CreatePlusUser().CreateRelationship()
+	chatImport := relationship.CreateImport(1500)
+	var allowedCallCount atomic.Int32
+	server.LanguageModel.InterceptRequests(func(fake.ModelRequest) fake.ModelBehavior {
+		if allowedCallCount.Add(-1) < 0 {
+			return fake.ModelBehavior{Mode: fake.ModeThrottle}
+		}
+		return fake.ModelBehavior{}
+	})
+
+	for range 6 {
+		allowedCallCount.Store(1)
+		server.RunJobs()
+		server.Clock.AdvanceTime(time.Minute)
+	}
+
+	require.EqualValues(t, "done", relationship.GetImport(chatImport.ID).Status)
+}
+
+func TestARefusedImportOffersNoRetry(t *testing.T) {
+	server := harness.StartServer(t)
+	relationship := server.CreateFreeUser().CreateRelationship()
+	chatImport := relationship.CreateImport(120)
+	server.SetModelMode(fake.ModeRefuse)
+
+	server.RunJobs()
+
+	require.False(t, relationship.GetImport(chatImport.ID).CanRetry)
+	require.Empty(t, server.DumpTable("import_transcripts"))
+}

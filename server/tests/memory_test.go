@@ -1,10 +1,12 @@
 package tests
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
+	"lammah/dev/fake"
 	"lammah/tests/harness"
 )
 
@@ -118,4 +120,34 @@ func TestAnOutcomeWithoutConsentNeverReachesTheModel(t *testing.T) {
 	server.RunJobs()
 
 	require.Empty(t, listRequests())
+}
+
+func TestARefusedEntryDoesNotBlockTheMemory(t *testing.T) {
+	server := harness.StartServer(t)
+	relationship := server.CreateFreeUser().CreateRelationship()
+	relationship.CreateAnswer(harness.Object{"text": privateMarker})
+	relationship.CreateAnswer(harness.Object{"text": "سالفة السفر"})
+	server.LanguageModel.InterceptRequests(func(request fake.ModelRequest) fake.ModelBehavior {
+		if strings.Contains(request.UserContent, privateMarker) {
+			return fake.ModelBehavior{Mode: fake.ModeRefuse}
+		}
+		return fake.ModelBehavior{}
+	})
+
+	server.RunJobs()
+
+	require.Equal(t, "حكيتي لي: سالفة السفر.", relationship.GetMemory())
+}
+
+func TestAReplacedOutcomeLeavesTheMemory(t *testing.T) {
+	server := harness.StartServer(t)
+	relationship := server.CreateFreeUser().CreateRelationship()
+	sessionID := relationship.CreateAnswer(nil).SessionID
+	setOutcome(relationship.Client, sessionID, privateMarker)
+	server.RunJobs()
+
+	setOutcome(relationship.Client, sessionID, "تصالحنا")
+	server.RunJobs()
+
+	require.NotContains(t, relationship.GetMemory(), privateMarker)
 }

@@ -58,7 +58,7 @@ func TestSignInIgnoresCaseSpacesAndBidiMarksAroundTheEmail(t *testing.T) {
 func TestCodeRequestRejectsAnInvalidEmail(t *testing.T) {
 	server := harness.StartServer(t)
 
-	for _, invalidEmail := range []string{"", "member", "member@example", "Name <a@example.com>", "a@example.com\r\nBcc: b@example.com"} {
+	for _, invalidEmail := range []string{"", "member", "member@example", "member@example.com،", "Name <a@example.com>", "a@example.com\r\nBcc: b@example.com"} {
 		sendCodeRequest(server, invalidEmail).RequireError(400, "invalid_email")
 	}
 }

@@ -2,6 +2,8 @@ package analysis
 
 import (
 	"context"
+	"time"
+	"unicode/utf8"
 
 	"lammah/internal/evidence"
 	"lammah/internal/model"
@@ -12,13 +14,15 @@ const recentMessageCount = 40
 // ChatDigest is what the final reading of an import sees. Chat is the zero value once the raw
 // messages have been deleted.
 type ChatDigest struct {
-	Card      model.RelationshipCard
-	Summaries []model.ChatSummary
-	Chat      ChunkedChat
+	ImportedAt time.Time
+	Card       model.RelationshipCard
+	Summaries  []model.ChatSummary
+	Chat       ChunkedChat
 }
 
 type chatReadingInput struct {
 	AdviceOptions
+	ImportDate string                 `json:"importDate"`
 	Statistics model.RelationshipCard `json:"statistics"`
 	Periods    []model.ChatSummary    `json:"periods"`
 	Sources    []PromptSource         `json:"sources"`
@@ -33,7 +37,13 @@ type chatReadingResponse struct {
 func (a *Analyzer) ReadChat(ctx context.Context, options AdviceOptions, digest ChatDigest) (Result[Advice], error) {
 	periods, sources := separateQuotes(digest.Summaries)
 	sources = append(sources, digest.Chat.getRecentSources()...)
-	input := chatReadingInput{AdviceOptions: options, Statistics: digest.Card, Periods: periods, Sources: toPromptSources(sources)}
+	input := chatReadingInput{
+		AdviceOptions: options,
+		ImportDate:    digest.ImportedAt.Format(time.DateOnly),
+		Statistics:    digest.Card,
+		Periods:       periods,
+		Sources:       toPromptSources(sources),
+	}
 	return generateAdvice(ctx, a, modelCall{Name: "chat_reading", Input: input}, func(response chatReadingResponse) (Advice, error) {
 		var parser fieldParser
 		reading := parser.parseReading(response.readingResponse, options.HelpStyle, sources)
@@ -43,10 +53,10 @@ func (a *Analyzer) ReadChat(ctx context.Context, options AdviceOptions, digest C
 }
 
 func (c ChunkedChat) getRecentSources() []evidence.Source {
-	if len(c.chunks) == 0 {
-		return nil
+	start, length := len(c.messages), 0
+	for start > 0 && len(c.messages)-start < recentMessageCount && length < maxChunkLength/2 {
+		start--
+		length += utf8.RuneCountInString(c.messages[start].Text)
 	}
-	lastChunk := c.chunks[len(c.chunks)-1]
-	start := max(lastChunk.start, lastChunk.end-recentMessageCount)
-	return evidence.NewChatSources(model.SourceImport, c.messages, start, lastChunk.end)
+	return evidence.NewChatSources(model.SourceImport, c.messages, start, len(c.messages))
 }

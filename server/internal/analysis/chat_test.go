@@ -80,3 +80,13 @@ func TestSummarizeChatRejectsInvalidIndicators(t *testing.T) {
 		})
 	}
 }
+
+func TestReadChatSeesTheLatestMessagesAcrossAChunkBoundary(t *testing.T) {
+	languageModel := &scriptedModel{contents: []string{`{"risk":"violence"}`}}
+	digest := analysis.ChatDigest{Chat: analysis.SplitChat(fake.GenerateChat(301, time.Now()))}
+
+	_, err := analysis.NewAnalyzer(languageModel).ReadChat(t.Context(), analysis.AdviceOptions{}, digest)
+
+	require.NoError(t, err)
+	require.Equal(t, 40, strings.Count(languageModel.requests[0].UserContent, `"id":`))
+}

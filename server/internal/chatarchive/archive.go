@@ -17,6 +17,8 @@ const (
 	messagesName     = "messages.jsonl"
 	maxMetadataBytes = 4 << 10
 	maxMessagesBytes = 16 << 20
+	// maxMeanTextBytes bounds the model calls of one import in proportion to its plan.
+	maxMeanTextBytes = 2000
 )
 
 // The errors of Read, besides model.ErrPayloadTooLarge.
@@ -51,12 +53,22 @@ func Read(data []byte, messageLimit int) (Archive, error) {
 	if err != nil {
 		return Archive{}, err
 	}
+	return Archive{Metadata: metadata, Messages: messages}, validateSelection(messages, messageLimit*maxMeanTextBytes)
+}
+
+func validateSelection(messages []model.ChatMessage, maxTextBytes int) error {
+	textBytes, hasBothAuthors := 0, false
 	for _, message := range messages {
-		if message.Author != messages[0].Author {
-			return Archive{Metadata: metadata, Messages: messages}, nil
-		}
+		textBytes += len(message.Text)
+		hasBothAuthors = hasBothAuthors || message.Author != messages[0].Author
 	}
-	return Archive{}, ErrSingleParticipant
+	if textBytes > maxTextBytes {
+		return model.ErrPayloadTooLarge.WithMessage("parse import archive: text size %d exceeds limit %d", textBytes, maxTextBytes)
+	}
+	if !hasBothAuthors {
+		return ErrSingleParticipant
+	}
+	return nil
 }
 
 func newFormatError(format string, arguments ...any) error {

@@ -75,6 +75,12 @@ func TestReadRejectsAnEntryThatIsLargerThanDeclared(t *testing.T) {
 	require.ErrorIs(t, err, chatarchive.ErrUnsupportedFormat)
 }
 
+func TestReadBoundsTheTextByTheMessageLimit(t *testing.T) {
+	_, err := chatarchive.Read(createArchive(metadata, myLine+strings.Replace(theirLine, "هلا", strings.Repeat("x", 1_000_000), 1)), 500)
+
+	require.ErrorIs(t, err, model.ErrPayloadTooLarge)
+}
+
 func FuzzRead(f *testing.F) {
 	f.Add(createArchive(metadata, myLine+theirLine))
 	f.Add([]byte(myLine + theirLine))

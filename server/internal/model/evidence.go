@@ -20,7 +20,7 @@ const LocalDateTimeLayout = "2006-01-02T15:04:05"
 // ChatMessage is one message of an imported chat or a screenshot. SentAt is in
 // LocalDateTimeLayout, or empty when unknown.
 type ChatMessage struct {
-	Author Author `json:"author"`
+	Author Author `json:"author,omitempty"`
 	SentAt string `json:"sentAt,omitempty"`
 	Text   string `json:"text"`
 }

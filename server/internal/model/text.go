@@ -15,13 +15,18 @@ func TrimText(text string) string {
 // ParseRequiredText trims the value of the request field fieldName and rejects blank text and NUL.
 func ParseRequiredText(fieldName, value string) (string, error) {
 	text := TrimText(value)
-	if text == "" {
+	if !strings.ContainsFunc(text, isVisible) {
 		return "", ErrInvalidRequest.WithMessage("%s is blank", fieldName)
 	}
 	if strings.ContainsRune(text, 0) {
 		return "", ErrInvalidRequest.WithMessage("%s contains a NUL character", fieldName)
 	}
 	return text, nil
+}
+
+func isVisible(character rune) bool {
+	const tatweel = '\u0640'
+	return character != tatweel && !unicode.In(character, unicode.White_Space, unicode.Cf, unicode.Mn)
 }
 
 // TruncateText returns the first maxLength code points of text.

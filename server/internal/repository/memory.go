@@ -25,6 +25,16 @@ func (s *Store) SaveMemorySummary(ctx context.Context, relationship model.Relati
 	return s.newQuery(ctx).Model(&entries).Update("is_summarized", true).Error
 }
 
+// ReplaceMemoryEntry gives the entry of messageID new content, unless that entry was erased.
+func (s *Store) ReplaceMemoryEntry(ctx context.Context, messageID uuid.UUID, content model.MemoryContent) error {
+	return s.newQuery(ctx).Where("message_id = ?", messageID).Select("Content", "IsSummarized").Updates(&model.MemoryEntry{Content: content}).Error
+}
+
+// DeleteOutcomeMemoryEntry deletes the entry of the session's outcome note, if it has one.
+func (s *Store) DeleteOutcomeMemoryEntry(ctx context.Context, session model.Session) error {
+	return s.newQuery(ctx).Where("session_id = ? AND message_id IS NULL", session.ID).Delete(&model.MemoryEntry{}).Error
+}
+
 // ResetMemory clears the relationship's summary and marks its remaining entries as pending.
 func (s *Store) ResetMemory(ctx context.Context, userID, relationshipID uuid.UUID) error {
 	if err := s.clearMemorySummaries(ctx, userID, model.Relationship{ID: relationshipID}); err != nil {

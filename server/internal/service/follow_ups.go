@@ -2,6 +2,7 @@ package service
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -39,6 +40,11 @@ func (s *Service) SetOutcome(ctx context.Context, userID, sessionID uuid.UUID, r
 		session, err := tx.GetSession(ctx, userID, sessionID)
 		if err != nil || session.OutcomeNote == note {
 			return err
+		}
+		if session.OutcomeNote != "" {
+			if err := errors.Join(tx.DeleteOutcomeMemoryEntry(ctx, session), tx.rebuildMemory(ctx, session.RelationshipID)); err != nil {
+				return err
+			}
 		}
 		session.OutcomeNote, session.Status, session.FollowUpAt = note, model.SessionClosed, nil
 		if err := tx.UpdateFields(ctx, &session, "OutcomeNote", "Status", "FollowUpAt"); err != nil {

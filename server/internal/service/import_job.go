@@ -3,11 +3,13 @@ package service
 import (
 	"context"
 	"errors"
+	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
 
 	"lammah/internal/analysis"
+	"lammah/internal/llm"
 	"lammah/internal/model"
 	"lammah/internal/realtime"
 )
@@ -82,14 +84,21 @@ func (s *Service) summarizeImport(ctx context.Context, analyzer *analysis.Analyz
 	if err != nil {
 		return digest, err
 	}
-	digest = analysis.ChatDigest{Card: run.chatImport.Card, Chat: analysis.SplitChat(transcript.Messages)}
+	var hasAdvanced atomic.Bool
+	digest = analysis.ChatDigest{ImportedAt: run.chatImport.CreatedAt, Card: run.chatImport.Card, Chat: analysis.SplitChat(transcript.Messages)}
 	digest.Summaries, err = analyzer.SummarizeChat(ctx, analysis.SummaryJob{
-		Profile:        profile,
-		Chat:           digest.Chat,
-		Concurrency:    s.config.LLM.Concurrency,
-		Checkpoints:    checkpoints,
-		SaveCheckpoint: func(checkpoint model.ImportCheckpoint) error { return s.saveImportCheckpoint(ctx, run, checkpoint) },
+		Profile:     profile,
+		Chat:        digest.Chat,
+		Concurrency: s.config.LLM.Concurrency,
+		Checkpoints: checkpoints,
+		SaveCheckpoint: func(checkpoint model.ImportCheckpoint) error {
+			hasAdvanced.Store(true)
+			return s.saveImportCheckpoint(ctx, run, checkpoint)
+		},
 	})
+	if errors.Is(err, llm.ErrUnavailable) && hasAdvanced.Load() {
+		err = errors.Join(err, errJobAdvanced)
+	}
 	return digest, err
 }
 
@@ -119,7 +128,8 @@ func (r importRun) storeResult(ctx context.Context, tx *transaction, result advi
 	return tx.storeAnswer(ctx, overview.Session, overview.FirstMessage, result)
 }
 
-// recordImportFailure releases the quota and keeps the messages for Retry.
+// recordImportFailure releases the quota and keeps the messages for Retry, unless the provider
+// refused them and would do so again.
 func recordImportFailure(ctx context.Context, tx *transaction, job model.Job, errorCode string) error {
 	chatImport, err := tx.GetImport(ctx, job.UserID, job.SubjectID)
 	if err != nil || !chatImport.IsRunning() {
@@ -127,6 +137,9 @@ func recordImportFailure(ctx context.Context, tx *transaction, job model.Job, er
 	}
 	if err := releaseReservation(ctx, tx.Store, job.UserID, chatImport.ReservationID); err != nil {
 		return err
+	}
+	if errorCode == errContentFiltered.Code {
+		return tx.discardImport(ctx, chatImport, errorCode)
 	}
 	chatImport.Status, chatImport.ErrorCode, chatImport.RetryExpiresAt = model.ImportFailed, errorCode, new(tx.now.Add(importRetryPeriod))
 	return tx.saveImportStatus(ctx, chatImport)

@@ -133,20 +133,24 @@ func (s *Service) RetryImport(ctx context.Context, userID, importID uuid.UUID) (
 	return chatImport, err
 }
 
-// cancelUnfinishedImports discards the messages and summaries of every import without a reading.
+// cancelUnfinishedImports discards every import that has no reading yet.
 func (tx *transaction) cancelUnfinishedImports(ctx context.Context) error {
 	chatImports, err := tx.ListUnfinishedImports(ctx, tx.user.ID)
 	if err != nil {
 		return err
 	}
 	for _, chatImport := range chatImports {
-		chatImport.Status, chatImport.ErrorCode, chatImport.RetryExpiresAt = model.ImportFailed, errAnalysisCancelled.Code, nil
-		err := errors.Join(tx.saveImportStatus(ctx, chatImport), tx.DeleteImportTranscript(ctx, chatImport), tx.DeleteImportCheckpoints(ctx, chatImport))
-		if err != nil {
+		if err := tx.discardImport(ctx, chatImport, errAnalysisCancelled.Code); err != nil {
 			return err
 		}
 	}
 	return nil
+}
+
+// discardImport fails chatImport for good, and deletes its messages and summaries. Its card stays.
+func (tx *transaction) discardImport(ctx context.Context, chatImport model.ChatImport, errorCode string) error {
+	chatImport.Status, chatImport.ErrorCode, chatImport.RetryExpiresAt = model.ImportFailed, errorCode, nil
+	return errors.Join(tx.saveImportStatus(ctx, chatImport), tx.DeleteImportTranscript(ctx, chatImport), tx.DeleteImportCheckpoints(ctx, chatImport))
 }
 
 func (tx *transaction) saveImportStatus(ctx context.Context, chatImport model.ChatImport) error {

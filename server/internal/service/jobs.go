@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"math"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,8 +16,14 @@ const (
 	jobLeaseDuration      = 15 * time.Second
 	jobHeartbeatInterval  = 5 * time.Second
 	jobBookkeepingTimeout = 5 * time.Second
+	maxJobRetryDelay      = time.Hour
+	// advancedJobRetryDelay outlasts a provider's per-minute rate limit.
+	advancedJobRetryDelay = time.Minute
 	sweepBatchSize        = 500
 )
+
+// errJobAdvanced marks a failed attempt that saved progress, which does not count against the job.
+var errJobAdvanced = errors.New("attempt saved progress")
 
 // jobDefinition describes one kind of job. run must be idempotent. recordFailure, when set, is
 // called once no attempt is left or the error is permanent.
@@ -31,7 +38,7 @@ func (s *Service) getJobDefinitions() map[model.JobKind]jobDefinition {
 	return map[model.JobKind]jobDefinition{
 		jobFollowUp: {concurrency: 8, maxAttemptCount: 14, run: s.runFollowUpJob},
 		jobImport:   {concurrency: 4, maxAttemptCount: 3, run: s.runImportJob, recordFailure: recordImportFailure},
-		jobMemory:   {concurrency: 8, maxAttemptCount: 14, run: s.runMemoryJob},
+		jobMemory:   {concurrency: 8, maxAttemptCount: 180, run: s.runMemoryJob},
 	}
 }
 
@@ -108,8 +115,13 @@ func (s *Service) handleJobError(ctx context.Context, job model.Job, runErr erro
 	definition := s.getJobDefinitions()[job.Kind]
 	codedError := model.ToCodedError(runErr)
 	isTransient := codedError.Kind == model.KindInternal || codedError.Kind == model.KindUnavailable || codedError.Kind == model.KindLimited
+	if isTransient && errors.Is(runErr, errJobAdvanced) {
+		job.AttemptCount, job.RunAt = 0, s.getTime().Add(advancedJobRetryDelay)
+		return s.store.ReleaseJob(ctx, job)
+	}
 	if isTransient && job.AttemptCount < definition.maxAttemptCount {
-		job.RunAt = s.getTime().Add(time.Second << (job.AttemptCount - 1))
+		delaySeconds := min(math.Pow(2, float64(job.AttemptCount-1)), maxJobRetryDelay.Seconds())
+		job.RunAt = s.getTime().Add(time.Duration(delaySeconds) * time.Second)
 		return s.store.ReleaseJob(ctx, job)
 	}
 	if definition.recordFailure != nil {

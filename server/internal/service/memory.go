@@ -2,11 +2,13 @@ package service
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"github.com/google/uuid"
 
 	"lammah/internal/analysis"
+	"lammah/internal/llm"
 	"lammah/internal/model"
 	"lammah/internal/realtime"
 )
@@ -65,16 +67,25 @@ func (tx *transaction) rebuildMemory(ctx context.Context, relationshipID uuid.UU
 // runMemoryJob folds pending entries into the summary of the relationship job.SubjectID. A
 // relationship has one job, so its updates never overwrite each other.
 func (s *Service) runMemoryJob(ctx context.Context, job model.Job) error {
+	batchSize := memoryBatchSize
 	for {
 		relationship, err := s.store.GetRelationship(ctx, job.UserID, job.SubjectID)
 		if err != nil {
 			return ignoreNotFound(err)
 		}
-		entries, err := s.store.ListPendingMemoryEntries(ctx, relationship, memoryBatchSize)
+		entries, err := s.store.ListPendingMemoryEntries(ctx, relationship, batchSize)
 		if err != nil || len(entries) == 0 {
 			return err
 		}
-		if err := s.summarizeMemoryEntries(ctx, relationship, entries); err != nil {
+		err = s.summarizeMemoryEntries(ctx, relationship, entries)
+		// A refused entry would head every later batch, so it is isolated and then dropped.
+		if errors.Is(err, llm.ErrContentFiltered) {
+			batchSize, err = 1, nil
+			if len(entries) == 1 {
+				err = s.store.DeleteRow(ctx, &entries[0])
+			}
+		}
+		if err != nil {
 			return err
 		}
 	}

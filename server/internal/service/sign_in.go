@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"math/big"
 	"net/mail"
+	"regexp"
 	"strings"
 	"time"
 
@@ -26,6 +27,9 @@ var (
 	errInvalidCode     = model.NewError(model.KindInvalid, "invalid_code", "code does not match")
 	errCodeExpired     = model.NewError(model.KindInvalid, "code_expired", "code is expired, used or out of attempts")
 	errMailUnavailable = model.NewError(model.KindUnavailable, "mail_unavailable", "sign-in mail could not be sent")
+
+	// net/mail also accepts non-ASCII characters, such as a stray Arabic comma, and a bare host.
+	deliverableEmailPattern = regexp.MustCompile(`^[!-~]+@[a-z0-9.-]+\.[a-z0-9-]+$`)
 
 	// Mobile carriers put many subscribers behind one IP address, so those limits are wider.
 	codesPerEmail = throttleRule{name: "sign_in_codes_per_email", limit: 5, window: time.Hour}
@@ -123,7 +127,7 @@ func (s *Service) matchSignInCode(ctx context.Context, email, code string) (mode
 func parseEmail(rawEmail string) (string, error) {
 	email := strings.ToLower(model.TrimText(rawEmail))
 	address, err := mail.ParseAddress(email)
-	if err != nil || address.Address != email || strings.LastIndex(email, ".") < strings.LastIndex(email, "@") {
+	if err != nil || address.Address != email || !deliverableEmailPattern.MatchString(email) {
 		return "", errInvalidEmail
 	}
 	return email, nil
