@@ -1,8 +1,11 @@
 /** @typedef {{author: "me" | "them", sentAt: string, text: string}} SelectedMessage */
 
+// WhatsApp writes a mentioned contact's saved name between bidi isolates.
+const MENTION = /@\u2068[^\u2068\u2069]*\u2069/g;
+
 /**
  * Selects what an import uploads: the last `messageLimit` messages, in file order, that the two
- * chosen participants sent within the day range.
+ * chosen participants sent within the day range, without the names in mentions.
  * @param {import("./parseChatExport.js").ChatMessage[]} messages
  * @param {object} selection
  * @param {string} selection.meName
@@ -25,7 +28,7 @@ export function selectMessages(messages, { meName, themName, firstDay, lastDay, 
     .map(({ author, sentAt, text }) => ({
       author: author === meName ? "me" : "them",
       sentAt,
-      text,
+      text: text.replace(MENTION, "@…"),
     }));
   return { messages: selectedMessages, matchCount: matches.length };
 }

@@ -34,3 +34,21 @@ test.each([
 test("reports matchCount before messageLimit applies", () => {
   expect(selectMessages(MESSAGES, { ...SELECTION, messageLimit: 1 }).matchCount).toBe(2);
 });
+
+test("removes the contact name from a mention", () => {
+  const message = {
+    author: "Sara",
+    sentAt: "2026-03-14T21:05:09",
+    text: "اسألي @\u2068هدى\u2069 عنها",
+  };
+
+  const actual = selectMessages([message], {
+    meName: "Sara",
+    themName: "Reem",
+    firstDay: "2026-03-14",
+    lastDay: "2026-03-14",
+    messageLimit: 1,
+  });
+
+  expect(actual.messages[0].text).toBe("اسألي @… عنها");
+});

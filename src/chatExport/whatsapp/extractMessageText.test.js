@@ -118,3 +118,12 @@ test("isPlainLine accepts only lines that the rules would just trim", () => {
 
   fc.assert(property, { seed: 20260314, numRuns: 5000 });
 });
+
+test.each(["", "."])(
+  "drops an Android document whose name ends in %j instead of an extension",
+  async (ending) => {
+    const body = `\u200Eعقد الإيجار${ending} (الملف مرفق)\nعقد الإيجار`;
+
+    expect(await parseBody(ANDROID_PREFIX, body)).toBeUndefined();
+  },
+);

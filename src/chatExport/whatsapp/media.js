@@ -16,6 +16,8 @@ const ANDROID_ATTACHED = createBodyPattern(WHATSAPP_STRINGS.androidAttached);
 const ANDROID_MEDIA = new RegExp(
   `^(?:${ANDROID_OMITTED}|(${ANDROID_FILE_NAME}) ${ANDROID_ATTACHED}) *(?:\\n|$)`,
 );
+// Any other name without an extension is a file name only when the next line repeats it as the title.
+const ANDROID_TITLED_DOCUMENT = new RegExp(`^([^\\n]{1,255}?)\\.? ${ANDROID_ATTACHED} *\\n\\1$`);
 
 const IOS_OMITTED = createBodyPattern(WHATSAPP_STRINGS.iosOmitted);
 const IOS_ATTACHED = createBodyPattern(WHATSAPP_STRINGS.iosAttached);
@@ -33,7 +35,7 @@ const DOCUMENT_EXTENSION = /\.(?:pdf|docx?|xlsx?|pptx?|txt|csv|vcf|zip)$/i;
 
 /** @returns {Media | null} Android writes the placeholder first, and the caption on later lines. */
 export function matchAndroidMedia(body, normalizedBody) {
-  const match = ANDROID_MEDIA.exec(normalizedBody);
+  const match = ANDROID_MEDIA.exec(normalizedBody) ?? ANDROID_TITLED_DOCUMENT.exec(normalizedBody);
   if (!match) return null;
   const lineEnd = body.indexOf("\n");
   return { caption: lineEnd === -1 ? "" : body.slice(lineEnd + 1), fileName: match[1] ?? "" };
