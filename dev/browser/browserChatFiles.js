@@ -15,6 +15,7 @@ export const browserChatFiles = {
       deleteCopy: () => {},
     };
   },
+  deletePickedCopies: () => {},
   takeSharedFile: async () => {
     const file = sharedFile;
     sharedFile = null;

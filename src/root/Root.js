@@ -1,5 +1,8 @@
+import { useEffect } from "react";
+
 import { useAccount } from "../context/AuthContext";
 import QueryProvider from "../context/QueryProvider";
+import { useServices } from "../context/ServicesContext";
 import SignInStack from "../stack/SignInStack";
 import { usePendingRoute } from "./hooks/usePendingRoute";
 import NavigationRoot from "./NavigationRoot";
@@ -9,6 +12,9 @@ import SignedInRoot from "./SignedInRoot";
 const Root = () => {
   const account = useAccount();
   const pendingRoute = usePendingRoute();
+  const { chatFiles } = useServices();
+
+  useEffect(() => chatFiles.deletePickedCopies(), [chatFiles]);
 
   return (
     <QueryProvider key={account?.userId} storage={account?.storage}>

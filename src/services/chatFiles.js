@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { clearSharedPayloads, getResolvedSharedPayloadsAsync } from "expo-sharing";
 
 import { deleteTemporaryFile } from "./temporaryFiles";
@@ -12,30 +12,42 @@ import { deleteTemporaryFile } from "./temporaryFiles";
  *
  * @typedef {object} ChatFiles
  * @property {() => Promise<ChatFile | null>} pickFile Resolves to null when the user cancels.
- * @property {() => Promise<ChatFile | null>} takeSharedFile Returns the share sheet's file, once.
+ * @property {() => Promise<ChatFile | null>} takeSharedFile Resolves to null when the share holds no file.
+ * @property {() => void} deletePickedCopies Deletes any copy that an interrupted import left.
  */
 
 const CHAT_FILE_NAME = /\.(txt|zip|json)$/i;
 
-const createChatFile = (uri, copiedUris) => ({
+const createChatFile = (uri, deleteCopy) => ({
   byteCount: new File(uri).size,
   readBytes: () => new File(uri).bytes(),
-  deleteCopy: () => copiedUris.forEach(deleteTemporaryFile),
+  deleteCopy,
 });
+
+const findSharedUri = async () => {
+  const payloads = await getResolvedSharedPayloadsAsync();
+  const uris = payloads
+    .map(({ contentUri }) => contentUri)
+    .filter((uri) => uri?.startsWith("file:"));
+  // WhatsApp on Android can share the transcript together with its attachments.
+  return uris.find((uri) => CHAT_FILE_NAME.test(uri)) ?? uris[0];
+};
 
 /** @type {ChatFiles} */
 export const chatFiles = {
   pickFile: async () => {
-    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
-    return assets ? createChatFile(assets[0].uri, [assets[0].uri]) : null;
+    const uri = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0].uri;
+    return uri ? createChatFile(uri, () => deleteTemporaryFile(uri)) : null;
   },
+  // clearSharedPayloads deletes the shared copies, so it must wait until the file has been read.
   takeSharedFile: async () => {
-    const payloads = await getResolvedSharedPayloadsAsync().finally(clearSharedPayloads);
-    const uris = payloads
-      .map(({ contentUri }) => contentUri)
-      .filter((uri) => uri?.startsWith("file:"));
-    // WhatsApp on Android can share the transcript together with its attachments.
-    const chatUri = uris.find((uri) => CHAT_FILE_NAME.test(uri)) ?? uris[0];
-    return chatUri ? createChatFile(chatUri, uris) : null;
+    const uri = await findSharedUri();
+    if (uri) return createChatFile(uri, clearSharedPayloads);
+    clearSharedPayloads();
+    return null;
+  },
+  deletePickedCopies: () => {
+    const directory = new Directory(Paths.cache, "DocumentPicker");
+    if (directory.exists) directory.delete();
   },
 };

@@ -4,6 +4,7 @@ import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } fro
 /** @typedef {import("./secureStorage").KeyValueStorage & { clear: () => Promise<void> }} EncryptedStorage */
 
 const ENCRYPTION_KEY_NAME = "storageEncryptionKey";
+const BASE64_NONCE_LENGTH = 16;
 
 /**
  * Encrypts AsyncStorage values with AES-256-GCM, under a key held in secureStorage. `clear` also
@@ -67,14 +68,15 @@ const removeAllItems = async () => {
   await Promise.all(names.map((name) => AsyncStorage.removeItem(name)));
 };
 
-const encryptText = async (text, key) => {
-  const sealedData = await aesEncryptAsync(new TextEncoder().encode(text), key);
-  const ciphertext = await sealedData.ciphertext({ includeTag: true, encoding: "base64" });
-  return `${await sealedData.iv("base64")}.${ciphertext}`;
-};
+// Only these two calls handle base64 in both native modules: `ciphertext` ignores its encoding
+// option there, and Android's `fromCombined` takes only bytes.
+const encryptText = async (text, key) =>
+  (await aesEncryptAsync(new TextEncoder().encode(text), key)).combined("base64");
 
 const decryptText = async (storedValue, key) => {
-  const [initializationVector, ciphertext] = storedValue.split(".");
-  const sealedData = AESSealedData.fromParts(initializationVector, ciphertext);
+  const sealedData = AESSealedData.fromParts(
+    storedValue.slice(0, BASE64_NONCE_LENGTH),
+    storedValue.slice(BASE64_NONCE_LENGTH),
+  );
   return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
 };

@@ -21,7 +21,7 @@ test("reads a value after a restart", async () => {
 test("stores no plaintext", async () => {
   await storeText();
 
-  const [, ciphertext] = (await AsyncStorage.getItem("draft")).split(".");
+  const ciphertext = await AsyncStorage.getItem("draft");
   expect(Buffer.from(ciphertext, "base64").toString()).not.toContain(TEXT);
 });
 

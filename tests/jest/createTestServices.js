@@ -15,7 +15,7 @@ export const createMemoryStorage = () => {
 /** @returns {import("../../src/services").Services} */
 export const createTestServices = (overrides) => ({
   apiUrl: "http://api.test",
-  chatFiles: { pickFile: jest.fn(), takeSharedFile: jest.fn() },
+  chatFiles: { pickFile: jest.fn(), takeSharedFile: jest.fn(), deletePickedCopies: jest.fn() },
   DatePicker,
   deleteTemporaryFiles: jest.fn(),
   encryptedStorage: createMemoryStorage(),

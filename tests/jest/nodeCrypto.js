@@ -23,10 +23,7 @@ export const aesEncryptAsync = async (plaintext, { cryptoKey }) => {
   const ciphertext = Buffer.from(
     await subtle.encrypt({ name: "AES-GCM", iv }, cryptoKey, plaintext),
   );
-  return {
-    iv: async (encoding) => iv.toString(encoding),
-    ciphertext: async ({ encoding }) => ciphertext.toString(encoding),
-  };
+  return { combined: async (encoding) => Buffer.concat([iv, ciphertext]).toString(encoding) };
 };
 
 export const aesDecryptAsync = async ({ iv, ciphertext }, { cryptoKey }) =>
