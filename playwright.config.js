@@ -2,6 +2,11 @@ const { execSync } = require("node:child_process");
 
 const { defineConfig } = require("@playwright/test");
 
+const PHONE_VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
+
 const previewPort = Number(process.env.PREVIEW_PORT ?? 8082);
 const chromiumPath =
   process.env.CHROMIUM_PATH ??
@@ -28,12 +33,12 @@ module.exports = defineConfig({
   projects: [
     // This width shows the dev panel beside the app.
     { name: "flows", testDir: "tests/flows", use: { viewport: { width: 800, height: 844 } } },
-    {
-      name: "screenshots",
+    ...PHONE_VIEWPORTS.map((viewport) => ({
+      name: `screenshots-${viewport.width}`,
       testDir: "tests/screenshots",
       timeout: 300_000,
-      use: { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 },
-    },
+      use: { viewport, deviceScaleFactor: 2 },
+    })),
   ],
   webServer: {
     command: `serve dev/dist --listen tcp://127.0.0.1:${previewPort} --no-clipboard --no-request-logging`,

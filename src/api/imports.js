@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { client, uploadBytes } from "./client";
 import { getJobPollInterval } from "./events";
-import { queryKeys } from "./queryKeys";
+import { createContentKey, queryKeys } from "./queryKeys";
 
 /** @typedef {import("./schema").ChatImport} ChatImport */
 
@@ -24,7 +24,9 @@ export const isImportRunning = ({ status }) => status === "ready" || status === 
 
 /** Without a relationshipId it selects the latest import of any relationship. */
 export const createLatestImportQuery = (relationshipId) => ({
-  queryKey: [...queryKeys.imports, "latest", relationshipId ?? null],
+  queryKey: relationshipId
+    ? createContentKey(relationshipId, "latestImport")
+    : queryKeys.latestImport,
   queryFn: () => getLatestImport(relationshipId),
 });
 

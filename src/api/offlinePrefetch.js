@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { createLatestImportQuery } from "./imports";
+import { createLatestImportQuery, useLatestImportQuery } from "./imports";
 import { createIndicatorsQuery } from "./indicators";
 import { createMemoryQuery } from "./memory";
 import { createMessagesQuery } from "./messages";
@@ -24,7 +24,12 @@ const prefetchRelationship = async (queryClient, { id, updatedAt }) => {
 
   const sessionsQuery = createSessionsQuery(id);
   await Promise.all(
-    [sessionsQuery, createIndicatorsQuery(id), createMemoryQuery(id)].map(prefetchIfOutdated),
+    [
+      sessionsQuery,
+      createIndicatorsQuery(id),
+      createMemoryQuery(id),
+      createLatestImportQuery(id),
+    ].map(prefetchIfOutdated),
   );
   const sessions = queryClient.getQueryData(sessionsQuery.queryKey)?.pages[0].items ?? [];
   await Promise.all(
@@ -39,7 +44,6 @@ const synchronizeCache = async (queryClient, relationships, signal) => {
     queryKey: queryKeys.content,
     predicate: ({ queryKey }) => !relationships.some(({ id }) => queryKey.includes(id)),
   });
-  await queryClient.prefetchQuery(createLatestImportQuery());
   for (const relationship of relationships.slice(0, PREFETCHED_RELATIONSHIP_COUNT)) {
     if (!signal.aborted) await prefetchRelationship(queryClient, relationship);
   }
@@ -49,6 +53,7 @@ const synchronizeCache = async (queryClient, relationships, signal) => {
 export const useOfflinePrefetch = () => {
   const queryClient = useQueryClient();
   const { data: relationships, dataUpdatedAt } = useRelationshipsQuery();
+  useLatestImportQuery();
   useEffect(() => {
     const controller = new AbortController();
     if (relationships) synchronizeCache(queryClient, relationships, controller.signal);

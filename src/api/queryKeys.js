@@ -7,7 +7,7 @@ export const queryKeys = {
   quota: ["quota"],
   relationships: ["relationships"],
   followUps: ["followUps"],
-  imports: ["imports"],
+  latestImport: ["latestImport"],
   content: ["content"],
 };
 

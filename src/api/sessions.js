@@ -3,7 +3,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tansta
 import { client } from "./client";
 import { createMessagesQuery, removeInactiveContent } from "./messages";
 import { cursorPagination, updatePageItems } from "./pagination";
-import { createContentKey } from "./queryKeys";
+import { createContentKey, queryKeys } from "./queryKeys";
 
 /** @type {(relationshipId: string, cursor: string | null) => Promise<import("./schema").SessionPage>} */
 const listSessions = (relationshipId, cursor) =>
@@ -24,14 +24,26 @@ export const createSessionsQuery = (relationshipId) => ({
 export const useSessionsQuery = (relationshipId) =>
   useInfiniteQuery(createSessionsQuery(relationshipId));
 
-/** Fetches a session of which only the ID is known. It is never served from the cache. */
-export const useSessionQuery = (sessionId) =>
-  useQuery({
+const findListedSession = (queryClient, sessionId) =>
+  queryClient
+    .getQueriesData({
+      queryKey: queryKeys.content,
+      predicate: ({ queryKey }) => queryKey.includes("sessions"),
+    })
+    .flatMap(([, data]) => (data ? cursorPagination.select(data) : []))
+    .find(({ id }) => id === sessionId);
+
+/** Fetches a session of which only the ID is known. Until then, or offline, History's copy is shown. */
+export const useSessionQuery = (sessionId) => {
+  const queryClient = useQueryClient();
+  return useQuery({
     queryKey: ["session", sessionId],
     queryFn: () => getSession(sessionId),
+    placeholderData: () => findListedSession(queryClient, sessionId),
     gcTime: 0,
     meta: { isPersisted: false },
   });
+};
 
 export const useDeleteSessionMutation = (relationshipId, sessionId) => {
   const queryClient = useQueryClient();

@@ -2,17 +2,27 @@ import { StyleSheet, Text } from "react-native";
 
 import { colors, MAX_FONT_SCALE, typography } from "../theme";
 
-/** The only text component. `variant` is a key of `typography`; a caption is muted by default. */
+/**
+ * The only text component. `variant` is a key of `typography`; a caption is muted by default. With
+ * `isUserText` the direction follows the text, which may be English.
+ */
 const AppText = ({
   variant = "body",
   color = variant === "caption" ? colors.textMuted : colors.text,
   isCentered,
+  isUserText,
   style,
   ...textProps
 }) => (
   <Text
     maxFontSizeMultiplier={MAX_FONT_SCALE}
-    style={[styles.text, typography[variant], { color }, isCentered && styles.centered, style]}
+    style={[
+      !isUserText && styles.text,
+      typography[variant],
+      { color },
+      isCentered && styles.centered,
+      style,
+    ]}
     {...textProps}
   />
 );

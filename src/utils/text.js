@@ -1,4 +1,4 @@
-const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
+const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{Mn}\u0640]/u;
 const HEH = String.fromCodePoint(0x647);
 const TATWEEL = String.fromCodePoint(0x640);
 const EASTERN_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/g;

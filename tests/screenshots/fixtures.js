@@ -15,22 +15,21 @@ const ACCESSIBILITY_RULES = [
   "label",
   "role-img-alt",
 ];
-const PHONES = [
-  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
-  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
-];
+const SAFE_AREA_INSETS_BY_WIDTH = { 320: { top: 20, bottom: 0 }, 390: { top: 47, bottom: 34 } };
 
-/** `captureScreen(name)` saves the screen at both phone sizes and checks its labels and contrast. */
+/** `captureScreen(name)` saves the screen and checks its labels and contrast. */
 export const test = flowTest.extend({
-  captureScreen: async ({ page }, provide) => {
+  page: async ({ page, viewport }, provide) => {
     const devTools = await page.context().newCDPSession(page);
+    await devTools.send("Emulation.setSafeAreaInsetsOverride", {
+      insets: SAFE_AREA_INSETS_BY_WIDTH[viewport.width],
+    });
+    await provide(page);
+  },
+  captureScreen: async ({ page, viewport }, provide) => {
     await provide(async (name) => {
-      for (const { width, height, insets } of PHONES) {
-        await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
-        await page.setViewportSize({ width, height });
-        await page.waitForTimeout(ANIMATION_DURATION_MS);
-        await page.screenshot({ path: `artifacts/screenshots/${width}/${name}.png` });
-      }
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({ path: `artifacts/screenshots/${viewport.width}/${name}.png` });
       const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
         .withRules(ACCESSIBILITY_RULES)

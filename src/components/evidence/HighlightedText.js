@@ -5,9 +5,9 @@ import AppText from "../AppText";
 const HighlightedText = ({ text, quote, color }) => {
   const startIndex = text.indexOf(quote);
   return (
-    <AppText>
+    <AppText isUserText>
       {text.slice(0, startIndex)}
-      <AppText color={color} style={{ backgroundColor: applyOpacity(color, 0.12) }}>
+      <AppText isUserText color={color} style={{ backgroundColor: applyOpacity(color, 0.12) }}>
         {quote}
       </AppText>
       {text.slice(startIndex + quote.length)}

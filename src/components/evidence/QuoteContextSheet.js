@@ -20,7 +20,7 @@ const QuoteContextSheet = ({ evidence, authorNames, origin, onClose }) => {
           {index === quotedIndex ? (
             <HighlightedText text={text} quote={evidence.quote} color={colors[author]} />
           ) : (
-            <AppText>{text}</AppText>
+            <AppText isUserText>{text}</AppText>
           )}
           <AppText variant="caption" color={colors.textSecondary}>
             {sentAt ? `${authorNames[author]} · ${formatTime(sentAt)}` : authorNames[author]}

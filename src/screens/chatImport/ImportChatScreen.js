@@ -11,7 +11,8 @@ const ImportChatScreen = ({ route }) => {
   const chatFile = useChatFile(sharedAt);
   const quotaQuery = useQuotaQuery();
 
-  if (chatFile.status !== "ready") return <ExportGuide chatFile={chatFile} />;
+  if (chatFile.status !== "ready")
+    return <ExportGuide chatFile={chatFile} isAtLimit={quotaQuery.data?.remaining.imports === 0} />;
   if (!quotaQuery.data) {
     return (
       <ImportStep stepNumber={2}>

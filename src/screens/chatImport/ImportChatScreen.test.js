@@ -12,7 +12,10 @@ const pickFile = async (text, { byteCount = text.length, routes } = {}) => {
     readBytes: jest.fn(async () => new TextEncoder().encode(text)),
     deleteCopy: jest.fn(),
   };
-  await renderApp({ routes, services: { chatFiles: { pickFile: async () => file } } });
+  await renderApp({
+    routes,
+    services: { chatFiles: { pickFile: async () => file, deletePickedCopies: jest.fn() } },
+  });
   await pressButton("استيراد محادثة");
   await pressButton(/نورة/);
   await pressButton("اختيار ملف");

@@ -1,57 +1,70 @@
 import { useRef } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, ScrollView, StyleSheet } from "react-native";
 
 import NextPageButton from "../../../components/NextPageButton";
 import QueryView from "../../../components/QueryView";
-import { useRefreshControl } from "../../../hooks/useRefreshControl";
 import { layout, spacing } from "../../../theme";
 import MessageItem from "./MessageItem";
 
-const PAGE_SIZE = 20;
-
-/** A session, oldest first. It scrolls to a pending message, and then to the start of each new exchange. */
+/**
+ * A session with `footer` below its last message. It scrolls to a pending message, and then to the
+ * start of each new exchange. The list is inverted, so loading older messages moves nothing.
+ */
 const MessageList = ({ relationship, query, pendingRequestId, footer }) => {
   const listRef = useRef(null);
   const scrolledId = useRef(null);
-  const messages = [...(query.data ?? [])].reverse();
+  const messages = query.data ?? [];
 
-  const scrollToLatest = (_width, contentHeight) => {
-    const latestId = pendingRequestId ?? query.data?.[0]?.id;
-    if (!latestId || latestId === scrolledId.current) return;
+  if (messages.length === 0) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.screenContent}>
+        {query.isEnabled && <QueryView query={query} skeletonHeights={[60, 380]} />}
+        {footer}
+      </ScrollView>
+    );
+  }
+
+  const scrollToBottom = () => listRef.current?.scrollToOffset({ offset: 0 });
+
+  const scrollToLatest = () => {
+    const latestId = pendingRequestId ?? messages[0].id;
+    if (latestId === scrolledId.current) return;
     scrolledId.current = latestId;
-    const index = messages.map(({ role }) => role).lastIndexOf("user");
+    const index = messages.findIndex(({ role }) => role === "user");
     if (pendingRequestId || index < 0) {
-      listRef.current.scrollToOffset({ offset: contentHeight });
+      scrollToBottom();
     } else {
       // The new rows report their positions after the list reports its size.
       requestAnimationFrame(() =>
-        listRef.current?.scrollToIndex({ index, viewOffset: spacing.xs, animated: false }),
+        listRef.current?.scrollToIndex({ index, viewPosition: 1, animated: false }),
       );
     }
   };
 
   return (
     <FlatList
+      inverted
       ref={listRef}
       data={messages}
       renderItem={({ item }) => <MessageItem message={item} relationship={relationship} />}
-      ListHeaderComponent={query.hasNextPage && <NextPageButton query={query} />}
-      ListEmptyComponent={
-        query.isEnabled && <QueryView query={query} skeletonHeights={[60, 380]} />
-      }
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={!query.isEnabled && styles.expandedFooter}
-      initialNumToRender={PAGE_SIZE}
+      ListHeaderComponent={footer}
+      ListFooterComponent={query.hasNextPage && <NextPageButton query={query} />}
       onContentSizeChange={scrollToLatest}
-      onScrollToIndexFailed={() => listRef.current.scrollToEnd({ animated: false })}
-      keyboardDismissMode="interactive"
+      onScrollToIndexFailed={scrollToBottom}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      refreshControl={useRefreshControl()}
-      contentContainerStyle={layout.screenContent}
+      contentContainerStyle={styles.invertedContent}
     />
   );
 };
 
-const styles = StyleSheet.create({ expandedFooter: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  invertedContent: {
+    ...layout.screenContent,
+    justifyContent: "flex-end",
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+});
 
 export default MessageList;

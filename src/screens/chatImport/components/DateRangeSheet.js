@@ -8,7 +8,7 @@ import Button from "../../../components/Button";
 import Sheet from "../../../components/Sheet";
 import { useTranslate } from "../../../i18n";
 import { colors, typography } from "../../../theme";
-import { formatDateRange, formatIsoDay } from "../../../utils/dates";
+import { formatDateRange, formatFullDate, formatIsoDay } from "../../../utils/dates";
 import CalendarHeader from "./CalendarHeader";
 
 // The calendar builds each day's accessibility label from these names.
@@ -19,18 +19,19 @@ LocaleConfig.locales.ar = {
   monthNamesShort: monthNames,
   dayNames,
   dayNamesShort: dayNames,
+  today: " ",
 };
 LocaleConfig.defaultLocale = "ar";
 
 const CALENDAR_THEME = {
   calendarBackground: colors.surfaceSunken,
   dayTextColor: colors.text,
-  todayTextColor: colors.accent,
+  todayTextColor: colors.text,
   textDisabledColor: colors.border,
   textDayFontFamily: typography.body.fontFamily,
 };
 
-const createMarkedDates = ({ firstDay, lastDay }) => {
+const createMarkedDates = ({ firstDay, lastDay }, t) => {
   const days = eachDayOfInterval({ start: parseISO(firstDay), end: parseISO(lastDay) }).map(
     formatIsoDay,
   );
@@ -38,6 +39,7 @@ const createMarkedDates = ({ firstDay, lastDay }) => {
     days.map((day) => [
       day,
       {
+        accessibilityLabel: t("chatImport.preview.selectedDay", { date: formatFullDate(day) }),
         color: colors.accent,
         textColor: colors.onAccent,
         startingDay: day === firstDay,
@@ -60,13 +62,13 @@ const DateRangeSheet = ({ fullRange, onClose }) => {
       onClose={onClose}
     >
       <Calendar
-        showSixWeeks
+        hideExtraDays
         disableAllTouchEventsForDisabledDays
         markingType="period"
         initialDate={fullRange.lastDay}
         minDate={fullRange.firstDay}
         maxDate={fullRange.lastDay}
-        markedDates={firstDay ? createMarkedDates({ firstDay, lastDay }) : {}}
+        markedDates={firstDay ? createMarkedDates({ firstDay, lastDay }, t) : {}}
         customHeader={CalendarHeader}
         theme={CALENDAR_THEME}
         onDayPress={({ dateString }) =>

@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import Crown from "lucide-react-native/icons/crown";
 import FileUp from "lucide-react-native/icons/file-up";
 import FileX from "lucide-react-native/icons/file-x";
 import Smartphone from "lucide-react-native/icons/smartphone";
@@ -34,8 +36,9 @@ const FileError = ({ errorCode }) => {
   );
 };
 
-const ExportGuide = ({ chatFile }) => {
+const ExportGuide = ({ chatFile, isAtLimit }) => {
   const t = useTranslate();
+  const navigation = useNavigation();
   const [source, setSource] = useState(SOURCES[0]);
   const isParsing = chatFile.status === "parsing";
   const buttonLabel = isParsing
@@ -55,6 +58,13 @@ const ExportGuide = ({ chatFile }) => {
 
   return (
     <ImportStep stepNumber={1} footer={footer}>
+      {isAtLimit && (
+        <Notice
+          icon={Crown}
+          title={t("chatImport.guide.limitReached")}
+          onPress={() => navigation.navigate("Paywall", { reason: "imports" })}
+        />
+      )}
       <AppText role="heading" variant="title">
         {t("chatImport.guide.title")}
       </AppText>

@@ -26,12 +26,34 @@ const ImportPreview = ({ chats, quota, relationshipId }) => {
   const isOnline = useIsOnline();
   const messageLimit = (quota.isPlus ? quota.plusLimits : quota.freeLimits).importMessageCount;
   const { chat, dateOrder, people, period, upload } = useImportSelection(chats, messageLimit);
-  const { startImport, isUploading } = useStartImport(relationshipId);
+  const { startImport, isUploading } = useStartImport(relationshipId, quota);
   const messages = t("common.messages", { count: upload.messages.length });
 
   const footer = (
     <>
       <OfflineNotice />
+      {upload.isTrimmed && (
+        <Notice
+          icon={Scissors}
+          title={t("chatImport.preview.limitTitle", { messages })}
+          subtitle={t(
+            quota.isPlus ? "chatImport.preview.limitPlus" : "chatImport.preview.limitFree",
+            { limit: quota.plusLimits.importMessageCount },
+          )}
+          onPress={
+            quota.isPlus ? undefined : () => navigation.navigate("Paywall", { reason: "longChats" })
+          }
+        />
+      )}
+      {upload.isComplete && !upload.hasBothSides && (
+        <Notice
+          role="alert"
+          icon={CircleAlert}
+          color={colors.danger}
+          title={t("chatImport.preview.oneSidedTitle")}
+          subtitle={t("chatImport.preview.oneSidedBody")}
+        />
+      )}
       <Footnote isCentered icon={Lock} text={t("chatImport.preview.privacy")} />
       <Button
         label={
@@ -62,28 +84,6 @@ const ImportPreview = ({ chats, quota, relationshipId }) => {
         highlightedRange={getDateRange(upload.messages) ?? period.range}
         {...period}
       />
-      {upload.isTrimmed && (
-        <Notice
-          icon={Scissors}
-          title={t("chatImport.preview.limitTitle", { messages })}
-          subtitle={t(
-            quota.isPlus ? "chatImport.preview.limitPlus" : "chatImport.preview.limitFree",
-            { limit: quota.plusLimits.importMessageCount },
-          )}
-          onPress={
-            quota.isPlus ? undefined : () => navigation.navigate("Paywall", { reason: "longChats" })
-          }
-        />
-      )}
-      {upload.isComplete && !upload.hasBothSides && (
-        <Notice
-          role="alert"
-          icon={CircleAlert}
-          color={colors.danger}
-          title={t("chatImport.preview.oneSidedTitle")}
-          subtitle={t("chatImport.preview.oneSidedBody")}
-        />
-      )}
     </ImportStep>
   );
 };

@@ -3,6 +3,10 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import { useServices } from "../../../context/ServicesContext";
 import { readChatFile } from "../readChatFile";
 
+// Android delivers a lone text file without its content, and the user must be told to pick it.
+const requireFile = (file) =>
+  file ?? Promise.reject(new Error("take shared file: the share holds no file"));
+
 /** `status` is "idle", "parsing" with `progress`, "ready" with `chats`, or "failed" with `errorCode`. */
 export const useChatFile = (sharedAt) => {
   const { chatFiles } = useServices();
@@ -26,7 +30,7 @@ export const useChatFile = (sharedAt) => {
   }, []);
 
   useEffect(() => {
-    if (sharedAt) loadFile(chatFiles.takeSharedFile());
+    if (sharedAt) loadFile(chatFiles.takeSharedFile().then(requireFile));
     return () => activeParse.current?.abort();
   }, [sharedAt, chatFiles, loadFile]);
 

@@ -8,7 +8,7 @@ import { useAnalysisAccess } from "../../../hooks/useAnalysisAccess";
 import { useSelectRelationship } from "../../../hooks/useSelectRelationship";
 
 /** The only place where chat text leaves the phone. */
-export const useStartImport = (knownRelationshipId) => {
+export const useStartImport = (knownRelationshipId, quota) => {
   const navigation = useNavigation();
   const { requireConsent, showAnalysisError } = useAnalysisAccess();
   const selectRelationship = useSelectRelationship();
@@ -28,6 +28,11 @@ export const useStartImport = (knownRelationshipId) => {
   };
 
   const startImport = async (selection) => {
+    // An earlier attempt may itself hold today's import, so only the server can refuse its retry.
+    if (quota.remaining.imports === 0 && !lastAttempt.current.requestId) {
+      navigation.navigate("Paywall", { reason: "imports" });
+      return;
+    }
     if (!(await requireConsent())) return;
     const relationshipId = knownRelationshipId ?? (await selectRelationship());
     if (!relationshipId) return;

@@ -27,9 +27,17 @@ const ConsentForm = ({ gender, onGenderChange }) => {
   const t = useTranslate();
   const form = useConsentForm(gender);
 
-  // The gender sits beside the button that it enables, so a small phone never hides it.
+  // Both choices sit beside the button, so a small phone never hides them.
   const footer = (
     <>
+      <RowGroup variant="accent">
+        <SwitchRow
+          title={t("consent.toggle")}
+          subtitle={t("consent.toggleHint")}
+          isOn={form.consentAnalysis}
+          onChange={form.setConsentAnalysis}
+        />
+      </RowGroup>
       {form.isOnboarding && (
         <>
           <AppText variant="label">{t("consent.genderQuestion")}</AppText>
@@ -67,14 +75,6 @@ const ConsentForm = ({ gender, onGenderChange }) => {
             subtitle={t(`consent.points.${name}.body`)}
           />
         ))}
-      </RowGroup>
-      <RowGroup variant="accent">
-        <SwitchRow
-          title={t("consent.toggle")}
-          subtitle={t("consent.toggleHint")}
-          isOn={form.consentAnalysis}
-          onChange={form.setConsentAnalysis}
-        />
       </RowGroup>
     </Screen>
   );

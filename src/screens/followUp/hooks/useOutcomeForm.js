@@ -18,14 +18,12 @@ export const useOutcomeForm = (relationshipId, sessionId) => {
   const dismissal = useDismissFollowUpMutation(sessionId);
   const [outcomeNote, setOutcomeNote] = useDraft(`${relationshipId}:outcomeNote:${sessionId}`, "");
 
+  // Support is shown even when the user has left the screen during the request.
   const handleSaved = ({ supportRisk }) => {
     setOutcomeNote(undefined);
-    if (supportRisk) {
-      navigation.replace("Helplines", { topic: supportRisk });
-    } else {
-      showToast(t("followUp.saved"));
-      navigation.goBack();
-    }
+    if (navigation.isFocused()) navigation.goBack();
+    if (supportRisk) navigation.navigate("Helplines", { topic: supportRisk });
+    else showToast(t("followUp.saved"));
   };
 
   return {
@@ -33,8 +31,7 @@ export const useOutcomeForm = (relationshipId, sessionId) => {
     setOutcomeNote,
     canSubmit: !isBlank(outcomeNote) && countCodePoints(outcomeNote) <= MAX_NOTE_LENGTH,
     isSubmitting: setOutcome.isPending,
-    submitForm: () =>
-      setOutcome.mutate({ outcomeNote }, { onSuccess: handleSaved, onError: showError }),
+    submitForm: () => setOutcome.mutateAsync({ outcomeNote }).then(handleSaved, showError),
     dismissFollowUp: () =>
       dismissal.mutate(undefined, { onSuccess: () => navigation.goBack(), onError: showError }),
   };
