@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
@@ -34,10 +35,11 @@ type Client struct {
 
 // Response has been validated against openapi.yaml.
 type Response struct {
-	Status int
-	Header http.Header
-	Body   []byte
-	t      testing.TB
+	Status   int
+	Header   http.Header
+	Body     []byte
+	Duration time.Duration
+	t        testing.TB
 }
 
 var getContractRouter = sync.OnceValues(func() (routers.Router, error) {
@@ -98,11 +100,13 @@ func (c *Client) Send(method, path string, body any) Response {
 // SendRequest fails the test when the response does not match openapi.yaml.
 func (c *Client) SendRequest(request *http.Request) Response {
 	t := c.server.t
+	startedAt := time.Now()
 	httpResponse, err := c.server.httpClient.Do(request)
 	require.NoError(t, err)
 	defer httpResponse.Body.Close()
 	body, err := io.ReadAll(httpResponse.Body)
 	require.NoError(t, err)
+	duration := time.Since(startedAt)
 
 	router, err := getContractRouter()
 	require.NoError(t, err)
@@ -114,7 +118,7 @@ func (c *Client) SendRequest(request *http.Request) Response {
 		Header:                 httpResponse.Header,
 		Body:                   io.NopCloser(bytes.NewReader(body)),
 	}))
-	return Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: body, t: t}
+	return Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: body, Duration: duration, t: t}
 }
 
 // RequireSuccess fails the test unless the status is 2xx.
