@@ -1,0 +1,101 @@
+package analysis
+
+import (
+	"context"
+
+	"lammah/internal/evidence"
+	"lammah/internal/model"
+)
+
+// Report is the verified result of WriteReport. Its quotes have no IDs yet.
+type Report struct {
+	Content model.ReportContent
+	Quotes  []model.ReportQuote
+}
+
+// ReportJob is the input of WriteReport. SaveProgress runs after each section, and its error ends
+// the job before the next model call.
+type ReportJob struct {
+	Profile      Profile
+	Material     ReportMaterial
+	SaveProgress func(completedStepCount int) error
+}
+
+type reportInput struct {
+	Profile
+	reportHistory
+	Sources  []PromptSource        `json:"sources,omitempty"`
+	Findings []model.ReportFinding `json:"findings,omitempty"`
+	Topic    model.ReportTopic     `json:"topic,omitempty"`
+}
+
+type findingResponse struct {
+	Evidence []evidence.Candidate `json:"evidence"`
+	Title    string               `json:"title"`
+	Text     string               `json:"text"`
+}
+
+type reportSectionResponse struct {
+	Findings []findingResponse `json:"findings"`
+}
+
+type reportOverviewResponse struct {
+	Summary    string   `json:"summary"`
+	Headline   string   `json:"headline"`
+	FirstWeek  []string `json:"firstWeek"`
+	SecondWeek []string `json:"secondWeek"`
+}
+
+type verifiedFinding struct {
+	model.ReportFinding
+	quotes []model.ReportQuote
+}
+
+// WriteReport writes one section a model call, then the summary and the plan. It stops at the
+// first response that flags a risk.
+func (a *Analyzer) WriteReport(ctx context.Context, job ReportJob) (Result[Report], error) {
+	report := Report{Content: model.ReportContent{MessageCount: job.Material.CountImportedMessages(), SessionCount: job.Material.countSessions()}}
+	history := newReportHistory(job.Material)
+	for index, topic := range model.ReportTopics {
+		section, err := a.writeReportSection(ctx, reportInput{
+			Profile: job.Profile, reportHistory: history, Sources: toPromptSources(history.sources), Findings: report.Content.Findings, Topic: topic,
+		})
+		if err != nil || section.NeedsSupport() {
+			return Result[Report]{SupportRisk: section.SupportRisk}, err
+		}
+		report.addFindings(section.Value)
+		if err := job.SaveProgress(index + 1); err != nil {
+			return Result[Report]{}, err
+		}
+	}
+	return a.writeReportOverview(ctx, reportInput{Profile: job.Profile, reportHistory: history, Findings: report.Content.Findings}, report)
+}
+
+func (r *Report) addFindings(findings []verifiedFinding) {
+	for _, finding := range findings {
+		for _, quote := range finding.quotes {
+			quote.FindingIndex = len(r.Content.Findings)
+			r.Quotes = append(r.Quotes, quote)
+		}
+		r.Content.Findings = append(r.Content.Findings, finding.ReportFinding)
+	}
+}
+
+func (a *Analyzer) writeReportSection(ctx context.Context, input reportInput) (Result[[]verifiedFinding], error) {
+	return generateAdvice(ctx, a, modelCall{Name: "report_section", Input: input}, func(response reportSectionResponse) ([]verifiedFinding, error) {
+		var parser fieldParser
+		findings := parser.parseFindings(response.Findings, input.Topic, input.reportHistory)
+		return findings, parser.getError()
+	})
+}
+
+func (a *Analyzer) writeReportOverview(ctx context.Context, input reportInput, report Report) (Result[Report], error) {
+	return generateAdvice(ctx, a, modelCall{Name: "report_overview", Input: input}, func(response reportOverviewResponse) (Report, error) {
+		var parser fieldParser
+		report.Content.Headline = parser.parseProse("headline", response.Headline, maxReportTitleLength)
+		report.Content.Summary = parser.parseProse("summary", response.Summary, maxParagraphLength)
+		report.Content.FirstWeek = parser.parsePlanSteps("firstWeek", response.FirstWeek)
+		report.Content.SecondWeek = parser.parsePlanSteps("secondWeek", response.SecondWeek)
+		return report, parser.getError()
+	})
+}

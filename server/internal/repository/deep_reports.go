@@ -1,0 +1,60 @@
+package repository
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"lammah/internal/model"
+)
+
+func (s *Store) newReportQuery(ctx context.Context, userID uuid.UUID) *gorm.DB {
+	return s.newUserQuery(ctx, userID).Preload("Quotes", func(query *gorm.DB) *gorm.DB { return query.Order("id") })
+}
+
+// GetReport returns the report with reportID.
+func (s *Store) GetReport(ctx context.Context, userID, reportID uuid.UUID) (model.DeepReport, error) {
+	return takeRow[model.DeepReport](s.newReportQuery(ctx, userID).Where("id = ?", reportID))
+}
+
+// GetRequestedOrRunningReport returns the report that the client request requestID created, or
+// else the relationship's running report.
+func (s *Store) GetRequestedOrRunningReport(ctx context.Context, relationship model.Relationship, requestID uuid.UUID) (model.DeepReport, error) {
+	return takeRow[model.DeepReport](s.newReportQuery(ctx, relationship.UserID).
+		Where("request_id = ? OR (relationship_id = ? AND status = 'analysing')", requestID, relationship.ID).Order("created_at, id"))
+}
+
+// ListReports returns one page of the relationship's reports, newest first.
+func (s *Store) ListReports(ctx context.Context, relationship model.Relationship, request model.PageRequest) (model.Page[model.DeepReport], error) {
+	query := s.newReportQuery(ctx, relationship.UserID).Where("relationship_id = ?", relationship.ID)
+	return findPage(query, "created_at", request, func(report model.DeepReport) sortKey {
+		return sortKey{report.CreatedAt, report.ID}
+	})
+}
+
+// DeleteFailedReport deletes the relationship's failed report, if it has one.
+func (s *Store) DeleteFailedReport(ctx context.Context, relationship model.Relationship) error {
+	return s.newQuery(ctx).Where("relationship_id = ? AND status = 'failed'", relationship.ID).Delete(&model.DeepReport{}).Error
+}
+
+// ListFinishedImports returns the relationship's latest limit finished imports, newest first.
+func (s *Store) ListFinishedImports(ctx context.Context, relationship model.Relationship, limit int) ([]model.ChatImport, error) {
+	return findRows[model.ChatImport](s.newQuery(ctx).
+		Where("relationship_id = ? AND status = 'done'", relationship.ID).Order("created_at DESC, id DESC").Limit(limit))
+}
+
+// ListSituationMessageIDs returns the IDs of the relationship's latest limit user messages that
+// are not imports, newest first.
+func (s *Store) ListSituationMessageIDs(ctx context.Context, relationship model.Relationship, limit int) (messageIDs []uuid.UUID, err error) {
+	err = s.newQuery(ctx).Model(&model.Message{}).
+		Where("role = 'user' AND session_id IN (SELECT id FROM sessions WHERE relationship_id = ?)", relationship.ID).
+		Where("NOT EXISTS (SELECT FROM chat_imports WHERE message_id = messages.id)").
+		Order("created_at DESC, id DESC").Limit(limit).Pluck("id", &messageIDs).Error
+	return messageIDs, err
+}
+
+// CountExistingMessages returns how many of messageIDs have not been deleted.
+func (s *Store) CountExistingMessages(ctx context.Context, userID uuid.UUID, messageIDs []uuid.UUID) (int, error) {
+	return countRows[model.Message](s.newUserQuery(ctx, userID).Where("id IN ?", messageIDs))
+}
