@@ -1,3 +1,5 @@
+import { formatDateRange } from "../../utils/dates";
+
 export const getVerdictText = ({ moreInterested }, { grammaticalGender }, t) =>
   t(
     moreInterested === "them"
@@ -13,12 +15,15 @@ const formatReplyTime = (minutes, t) => {
     : t("common.hours", { count: Math.round(minutes / 60) });
 };
 
+const computeBarPercent = (value = 0, otherValue = 0) =>
+  value + otherValue === 0 ? 50 : (100 * value) / (value + otherValue);
+
 /** Returns the card's three comparisons. Only one share is rounded, so the two sum to 100. */
 export const listComparisons = (card, t) => {
   const createComparison = (title, [me, them], formatValue) => ({
     title,
-    me: { value: me ?? 0, text: formatValue(me) },
-    them: { value: them ?? 0, text: formatValue(them) },
+    me: { barPercent: computeBarPercent(me, them), text: formatValue(me) },
+    them: { barPercent: computeBarPercent(them, me), text: formatValue(them) },
   });
   const percentMe = Math.round(card.shareMe * 100);
   return [
@@ -35,3 +40,13 @@ export const listComparisons = (card, t) => {
     ),
   ];
 };
+
+/** Returns what the card's screen, image and PDF all show. `mixedSignals` can be null. */
+export const describeCard = ({ card, messageCount, firstAt, lastAt }, relationship, t) => ({
+  verdict: getVerdictText(card, relationship, t),
+  mixedSignals: card.hasMixedSignals
+    ? t(`card.mixedSignals.${card.moreInterested}.${relationship.grammaticalGender}`)
+    : null,
+  comparisons: listComparisons(card, t),
+  source: `${t("common.messages", { count: messageCount })} · ${formatDateRange(firstAt, lastAt)}`,
+});

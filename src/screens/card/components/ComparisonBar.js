@@ -4,11 +4,9 @@ import AppText from "../../../components/AppText";
 import { useTranslate } from "../../../i18n";
 import { colors, layout, radii, spacing } from "../../../theme";
 
-/** `me` and `them` are each `{ value, text }`. */
+/** `me` and `them` are each `{ barPercent, text }`. */
 const ComparisonBar = ({ title, me, them }) => {
   const t = useTranslate();
-  const total = me.value + them.value;
-  const fractionMe = total === 0 ? 0.5 : me.value / total;
 
   return (
     <View
@@ -31,10 +29,8 @@ const ComparisonBar = ({ title, me, them }) => {
         </View>
       </View>
       <View style={styles.track}>
-        <View style={[styles.bar, { flexGrow: fractionMe * 100, backgroundColor: colors.me }]} />
-        <View
-          style={[styles.bar, { flexGrow: (1 - fractionMe) * 100, backgroundColor: colors.them }]}
-        />
+        <View style={[styles.bar, { flexGrow: me.barPercent, backgroundColor: colors.me }]} />
+        <View style={[styles.bar, { flexGrow: them.barPercent, backgroundColor: colors.them }]} />
       </View>
     </View>
   );

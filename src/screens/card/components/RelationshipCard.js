@@ -9,9 +9,8 @@ import IconBadge from "../../../components/IconBadge";
 import Wordmark from "../../../components/Wordmark";
 import { useTranslate } from "../../../i18n";
 import { colors, gradients, layout, radii, spacing } from "../../../theme";
-import { formatDateRange } from "../../../utils/dates";
 import { isolateText } from "../../../utils/text";
-import { getVerdictText, listComparisons } from "../cardText";
+import { describeCard } from "../cardText";
 import ComparisonBar from "./ComparisonBar";
 
 const Side = ({ name, color }) => (
@@ -25,7 +24,7 @@ const Side = ({ name, color }) => (
 
 const RelationshipCard = ({ chatImport, relationship, themName }) => {
   const t = useTranslate();
-  const { card, messageCount, firstAt, lastAt } = chatImport;
+  const { verdict, mixedSignals, comparisons, source } = describeCard(chatImport, relationship, t);
 
   return (
     <Gradient colors={gradients.shareCard} style={styles.card}>
@@ -39,21 +38,21 @@ const RelationshipCard = ({ chatImport, relationship, themName }) => {
           {t("card.question")}
         </AppText>
         <AppText role="heading" variant="display" isCentered>
-          {getVerdictText(card, relationship, t)}
+          {verdict}
         </AppText>
-        {card.hasMixedSignals && (
+        {mixedSignals && (
           <AppText color={colors.textSecondary} isCentered>
-            {t(`card.mixedSignals.${card.moreInterested}.${relationship.grammaticalGender}`)}
+            {mixedSignals}
           </AppText>
         )}
       </View>
-      {listComparisons(card, t).map((comparison) => (
+      {comparisons.map((comparison) => (
         <ComparisonBar key={comparison.title} {...comparison} />
       ))}
       <Divider />
       <View style={layout.spacedRow}>
         <AppText variant="caption" color={colors.textSecondary} style={layout.fill}>
-          {`${t("common.messages", { count: messageCount })} · ${formatDateRange(firstAt, lastAt)}\n${t("card.disclaimer")}`}
+          {`${source}\n${t("card.disclaimer")}`}
         </AppText>
         <Wordmark isCompact />
       </View>

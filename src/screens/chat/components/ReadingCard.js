@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import Copy from "lucide-react-native/icons/copy";
 import Footprints from "lucide-react-native/icons/footprints";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import Share2 from "lucide-react-native/icons/share-2";
 import Sparkle from "lucide-react-native/icons/sparkle";
 import { StyleSheet, View } from "react-native";
 
@@ -23,6 +25,7 @@ import ReadingSkeleton from "./ReadingSkeleton";
 
 const ReadingCard = ({ message, relationship }) => {
   const t = useTranslate();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const copyText = useCopyText();
   const { regenerateReading, isRegenerating } = useRegenerateReading(relationship.id, message);
@@ -56,6 +59,11 @@ const ReadingCard = ({ message, relationship }) => {
               label={t("reading.copy")}
               onPress={() => copyText(suggestedReply)}
               style={layout.fill}
+            />
+            <IconButton
+              icon={Share2}
+              label={t("reading.share")}
+              onPress={() => navigation.navigate("ShareReading", { message, relationship })}
             />
             <IconButton
               icon={RefreshCw}

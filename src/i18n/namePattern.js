@@ -1,0 +1,63 @@
+const WORD_CHARACTER = "[\\p{L}\\p{M}]";
+const DECORATIONS = "[\\p{M}\\u0640]*";
+
+// An attached conjunction, then an attached preposition or vocative.
+const PREFIX = `(?:[وف]${DECORATIONS})?(?:(?:[لب]|ي${DECORATIONS}ا)${DECORATIONS})?`;
+
+const LETTER_VARIANTS = ["اأإآٱ", "ةه", "يىئ", "وؤ"];
+// A final vowel is spelled in more ways: نورة, نوره and نورا.
+const FINAL_LETTER_VARIANTS = ["ةها", ...LETTER_VARIANTS];
+
+// Titles and kinship terms, which identify nobody.
+const GENERIC_WORDS = (
+  "أبو بو أم بن بنت ابن آل أستاذ أستاذة دكتور دكتورة مهندس مهندسة شيخ أمي أبوي ماما بابا يمه يبه " +
+  "الوالد الوالدة أخوي أختي عمي عمتي خالي خالتي زوجي زوجتي الله al bin dr mr mrs ms"
+).split(" ");
+
+// Common words that are also a variant spelling of the names علي and منى.
+const LOOKALIKE_WORDS = ["على", "عليّ", "مني", "منّي"];
+
+const createLettersPattern = (word) =>
+  Array.from(word)
+    .map((letter, index, letters) => {
+      const variants = index === letters.length - 1 ? FINAL_LETTER_VARIANTS : LETTER_VARIANTS;
+      return `[${variants.find((group) => group.includes(letter)) ?? letter}]`;
+    })
+    // Each letter can repeat, as in نوووورة, so a doubled letter needs no pattern of its own.
+    .filter((letterClass, index, letterClasses) => letterClass !== letterClasses[index - 1])
+    .map((letterClass) => `(?:${letterClass}${DECORATIONS})+`)
+    .join("");
+
+const GENERIC_WORD = new RegExp(`^(?:${GENERIC_WORDS.map(createLettersPattern).join("|")})$`, "iu");
+
+const createPartPattern = (part) => {
+  if (/^عبد.{3}/.test(part))
+    return `${createLettersPattern("عبد")}\\s?${createLettersPattern(part.slice(3))}`;
+  // The article loses its alef after the preposition ل, and is often dropped: العنود, للعنود, عنود.
+  if (/^ال.{3}/.test(part)) return `(?:ا?ل${DECORATIONS})?${createLettersPattern(part.slice(2))}`;
+  // A final hamza is often dropped: أسماء, أسما.
+  return `${createLettersPattern(part.replace(/ء$/, ""))}(?:ء${DECORATIONS})?`;
+};
+
+const listNameParts = (name) => {
+  const words = name
+    .normalize("NFKC")
+    .replace(/[\p{M}\u0640]/gu, "")
+    .replace(/عبد\s+/g, "عبد")
+    .replace(/(^|\s)([أا]بو)(?=\p{L}{3})/gu, "$1$2 ")
+    .match(/\p{L}{2,}/gu);
+  return (words ?? []).filter((word) => !GENERIC_WORD.test(word));
+};
+
+/**
+ * Returns a global RegExp for any run of the parts of `name`, in their common spellings. Group 1
+ * is the attached prefix. Returns null when no part of the name identifies a person.
+ */
+export const createNamePattern = (name) => {
+  const parts = listNameParts(name);
+  if (parts.length === 0) return null;
+  const wordEnd = `(?!${WORD_CHARACTER})`;
+  const lookalikes = LOOKALIKE_WORDS.filter((word) => !parts.includes(word)).join("|");
+  const anyPart = `(?!(?:${lookalikes})${wordEnd})(?:[أا]بو)?(?:${parts.map(createPartPattern).join("|")})${wordEnd}`;
+  return new RegExp(`(?<!${WORD_CHARACTER})(${PREFIX})${anyPart}(?: ${anyPart})*`, "giu");
+};
