@@ -1,5 +1,6 @@
 import BellRing from "lucide-react-native/icons/bell-ring";
 import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
+import Download from "lucide-react-native/icons/download";
 import Trash from "lucide-react-native/icons/trash";
 import { useEffect } from "react";
 import { View } from "react-native";
@@ -20,6 +21,7 @@ import { useTranslate } from "../../i18n";
 import { colors } from "../../theme";
 import { formatFullDate } from "../../utils/dates";
 import { isolateText } from "../../utils/text";
+import { useExportControl } from "../export/hooks/useExportControl";
 import MessageList from "./components/MessageList";
 
 /** A past session from History. It closes when the session leaves that list. */
@@ -34,6 +36,11 @@ const SessionScreen = ({ navigation, route }) => {
   const deleteSession = useConfirmedMutation(deletion, {
     title: t("history.deleteTitle"),
     body: t("history.deleteBody"),
+  });
+  const exportControl = useExportControl({
+    kind: "conversation",
+    resourceId: sessionId,
+    relationship,
   });
   const isDeleted = !relationship || !session;
 
@@ -72,6 +79,7 @@ const SessionScreen = ({ navigation, route }) => {
         title={formatFullDate(session.createdAt)}
         subtitle={`${isolateText(relationship.name)} · ${t(`history.statuses.${session.status}`)}`}
       >
+        <IconButton icon={Download} {...exportControl} />
         <IconButton
           icon={Trash}
           label={t("history.delete")}

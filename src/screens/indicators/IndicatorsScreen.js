@@ -1,4 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
+import FileText from "lucide-react-native/icons/file-text";
 import GaugeIcon from "lucide-react-native/icons/gauge";
 import Minus from "lucide-react-native/icons/minus";
 import TrendingUp from "lucide-react-native/icons/trending-up";
@@ -8,8 +10,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useIndicatorsQuery } from "../../api/indicators";
 import Footnote from "../../components/Footnote";
+import ListRow from "../../components/ListRow";
 import OfflineNotice from "../../components/OfflineNotice";
 import QueryView from "../../components/QueryView";
+import RowGroup from "../../components/RowGroup";
 import { useRefreshControl } from "../../hooks/useRefreshControl";
 import { useTranslate } from "../../i18n";
 import { colors, layout, spacing } from "../../theme";
@@ -20,6 +24,7 @@ import TrendCard from "./components/TrendCard";
 
 const IndicatorsScreen = ({ relationship }) => {
   const t = useTranslate();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
 
   const renderSnapshots = (snapshots) => {
@@ -66,6 +71,14 @@ const IndicatorsScreen = ({ relationship }) => {
       <QueryView query={useIndicatorsQuery(relationship.id)} skeletonHeights={[92, 92, 200, 110]}>
         {renderSnapshots}
       </QueryView>
+      <RowGroup variant="accent">
+        <ListRow
+          icon={FileText}
+          title={t("report.title")}
+          subtitle={t("report.entryHint")}
+          onPress={() => navigation.navigate("DeepReports", { relationshipId: relationship.id })}
+        />
+      </RowGroup>
     </ScrollView>
   );
 };

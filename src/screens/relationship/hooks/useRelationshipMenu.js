@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Brain from "lucide-react-native/icons/brain";
+import FileText from "lucide-react-native/icons/file-text";
 import MessageSquarePlus from "lucide-react-native/icons/message-square-plus";
 import PenLine from "lucide-react-native/icons/pen-line";
 import Scale from "lucide-react-native/icons/scale";
@@ -27,6 +28,7 @@ export const useRelationshipMenu = (relationship) => {
   const actions = [
     { icon: MessageSquarePlus, title: t("chat.newTopic"), onPress: startNewTopic },
     { icon: Scale, title: t("card.title"), onPress: () => openScreen("RelationshipCard") },
+    { icon: FileText, title: t("report.title"), onPress: () => openScreen("DeepReports") },
     {
       icon: Brain,
       color: colors.violet,
