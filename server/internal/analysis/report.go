@@ -2,6 +2,7 @@ package analysis
 
 import (
 	"context"
+	"time"
 
 	"lammah/internal/evidence"
 	"lammah/internal/model"
@@ -17,6 +18,7 @@ type Report struct {
 // the job before the next model call.
 type ReportJob struct {
 	Profile      Profile
+	RequestedAt  time.Time
 	Material     ReportMaterial
 	SaveProgress func(completedStepCount int) error
 }
@@ -24,9 +26,10 @@ type ReportJob struct {
 type reportInput struct {
 	Profile
 	reportHistory
-	Sources  []PromptSource        `json:"sources,omitempty"`
-	Findings []model.ReportFinding `json:"findings,omitempty"`
-	Topic    model.ReportTopic     `json:"topic,omitempty"`
+	ReportDate string                `json:"reportDate"`
+	Sources    []PromptSource        `json:"sources,omitempty"`
+	Findings   []model.ReportFinding `json:"findings,omitempty"`
+	Topic      model.ReportTopic     `json:"topic,omitempty"`
 }
 
 type findingResponse struct {
@@ -55,20 +58,19 @@ type verifiedFinding struct {
 // first response that flags a risk.
 func (a *Analyzer) WriteReport(ctx context.Context, job ReportJob) (Result[Report], error) {
 	report := Report{Content: model.ReportContent{MessageCount: job.Material.CountImportedMessages(), SessionCount: job.Material.countSessions()}}
-	history := newReportHistory(job.Material)
+	input := reportInput{Profile: job.Profile, reportHistory: newReportHistory(job.Material), ReportDate: job.RequestedAt.Format(time.DateOnly)}
 	for index, topic := range model.ReportTopics {
-		section, err := a.writeReportSection(ctx, reportInput{
-			Profile: job.Profile, reportHistory: history, Sources: toPromptSources(history.sources), Findings: report.Content.Findings, Topic: topic,
-		})
+		section, err := a.writeReportSection(ctx, input, topic)
 		if err != nil || section.NeedsSupport() {
 			return Result[Report]{SupportRisk: section.SupportRisk}, err
 		}
 		report.addFindings(section.Value)
+		input.Findings = report.Content.Findings
 		if err := job.SaveProgress(index + 1); err != nil {
 			return Result[Report]{}, err
 		}
 	}
-	return a.writeReportOverview(ctx, reportInput{Profile: job.Profile, reportHistory: history, Findings: report.Content.Findings}, report)
+	return a.writeReportOverview(ctx, input, report)
 }
 
 func (r *Report) addFindings(findings []verifiedFinding) {
@@ -81,10 +83,11 @@ func (r *Report) addFindings(findings []verifiedFinding) {
 	}
 }
 
-func (a *Analyzer) writeReportSection(ctx context.Context, input reportInput) (Result[[]verifiedFinding], error) {
+func (a *Analyzer) writeReportSection(ctx context.Context, input reportInput, topic model.ReportTopic) (Result[[]verifiedFinding], error) {
+	input.Topic, input.Sources = topic, toPromptSources(input.sources)
 	return generateAdvice(ctx, a, modelCall{Name: "report_section", Input: input}, func(response reportSectionResponse) ([]verifiedFinding, error) {
 		var parser fieldParser
-		findings := parser.parseFindings(response.Findings, input.Topic, input.reportHistory)
+		findings := parser.parseFindings(response.Findings, topic, input.reportHistory)
 		return findings, parser.getError()
 	})
 }

@@ -31,6 +31,7 @@ func (s *Service) runReportJob(ctx context.Context, job model.Job) error {
 	}
 	result, err := s.newReservedJobAnalyzer(run.reservation).WriteReport(ctx, analysis.ReportJob{
 		Profile:      run.profile,
+		RequestedAt:  run.report.CreatedAt,
 		Material:     run.material,
 		SaveProgress: func(completedStepCount int) error { return s.saveReportProgress(ctx, run, completedStepCount) },
 	})
