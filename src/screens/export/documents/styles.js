@@ -24,6 +24,7 @@ export const documentStyles = html`<style>
   .me { color: ${printColors.me}; }
   .them { color: ${printColors.them}; }
   .panel { margin-top: 14px; padding: 14px 18px; border: 1px solid ${printColors.border}; border-radius: 14px; }
+  .panel > .text { unicode-bidi: plaintext; }
   .tinted { border-color: transparent; background: ${printColors.accentSurface}; break-inside: avoid; }
   blockquote { margin-top: 8px; padding: 8px 14px; border-inline-start: 3px solid; background: ${printColors.surface}; break-inside: avoid; }
   blockquote .text { color: ${printColors.text}; }
