@@ -389,6 +389,88 @@ paths:
               schema: { $ref: "#/components/schemas/ChatImport" }
         default: { $ref: "#/components/responses/Error" }
 
+  # Deep reports
+  /relationships/{relationshipId}/reports:
+    parameters:
+      - $ref: "#/components/parameters/RelationshipId"
+    post:
+      operationId: createDeepReport
+      summary: Start a report's job, or return the one that is running. Costs one report.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/DeepReportInput" }
+      responses:
+        "201":
+          description: The report.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/DeepReport" }
+        default: { $ref: "#/components/responses/Error" }
+    get:
+      operationId: listDeepReports
+      summary: List reports, newest first. Only the first can be running or failed.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/DeepReportPage" }
+        default: { $ref: "#/components/responses/Error" }
+  /reports/{reportId}:
+    parameters:
+      - $ref: "#/components/parameters/ReportId"
+    delete:
+      operationId: deleteDeepReport
+      responses:
+        "204": { description: The report was deleted. A running one is not charged. }
+        default: { $ref: "#/components/responses/Error" }
+
+  # Exports
+  /imports/{importId}/export:
+    parameters:
+      - $ref: "#/components/parameters/ImportId"
+    get:
+      operationId: exportCard
+      summary: Get the data of a relationship card's PDF. Requires Plus.
+      responses:
+        "200":
+          description: The import, with its card.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ChatImport" }
+        default: { $ref: "#/components/responses/Error" }
+  /sessions/{sessionId}/export:
+    parameters:
+      - $ref: "#/components/parameters/SessionId"
+    get:
+      operationId: exportSession
+      summary: Get the data of a conversation's PDF. Requires Plus.
+      responses:
+        "200":
+          description: The session with every message.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/SessionExport" }
+        default: { $ref: "#/components/responses/Error" }
+  /reports/{reportId}/export:
+    parameters:
+      - $ref: "#/components/parameters/ReportId"
+    get:
+      operationId: exportDeepReport
+      summary: Get the data of a report's PDF. Requires Plus.
+      responses:
+        "200":
+          description: The report, which has `content`.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/DeepReport" }
+        default: { $ref: "#/components/responses/Error" }
+
   # Indicators
   /relationships/{relationshipId}/indicators:
     parameters:
@@ -428,6 +510,7 @@ components:
       { name: relationshipId, in: path, required: true, schema: { type: string, format: uuid } }
     SessionId: { name: sessionId, in: path, required: true, schema: { type: string, format: uuid } }
     MessageId: { name: messageId, in: path, required: true, schema: { type: string, format: uuid } }
+    ReportId: { name: reportId, in: path, required: true, schema: { type: string, format: uuid } }
     ImportId: { name: importId, in: path, required: true, schema: { type: string, format: uuid } }
 
   responses:
@@ -453,6 +536,7 @@ components:
     ErrorCode:
       type: string
       description: |
+        `insufficient_material` (422) has `details.minMessageCount` and `details.missingSituationCount`.
         `quota_exceeded` (429) has `details.quotaKind` and `details.resetsAt`.
         `rate_limited` (429) has `details.retryAfterSeconds`.
       enum:
@@ -461,6 +545,7 @@ components:
         - consent_required
         - content_filtered
         - import_expired
+        - insufficient_material
         - internal_error
         - invalid_code
         - invalid_email
@@ -470,6 +555,7 @@ components:
         - no_evidence
         - not_found
         - payload_too_large
+        - plus_required
         - quota_exceeded
         - rate_limited
         - relationship_limit_reached
@@ -829,6 +915,65 @@ components:
       properties:
         items: { type: array, items: { $ref: "#/components/schemas/ChatImport" } }
         nextCursor: { type: string }
+
+    # Deep reports
+    DeepReportInput:
+      type: object
+      additionalProperties: false
+      required: [requestId]
+      properties:
+        requestId: { $ref: "#/components/schemas/IdempotencyKey" }
+    ReportFinding:
+      type: object
+      required: [topic, title, text, evidence]
+      properties:
+        topic: { type: string, enum: [communication, strengths, tension, change] }
+        title: { type: string }
+        text: { type: string }
+        evidence:
+          type: array
+          description: A quote is removed when its message, session or import is deleted.
+          items: { $ref: "#/components/schemas/Evidence" }
+    ReportContent:
+      type: object
+      required: [headline, summary, findings, firstWeek, secondWeek, messageCount, sessionCount]
+      properties:
+        headline: { type: string }
+        summary: { type: string }
+        findings: { type: array, items: { $ref: "#/components/schemas/ReportFinding" } }
+        firstWeek: { type: array, items: { type: string } }
+        secondWeek: { type: array, items: { type: string } }
+        messageCount: { type: integer, description: The imported messages that were covered. }
+        sessionCount: { type: integer, description: The consultations that were covered. }
+    DeepReport:
+      type: object
+      description: A report that is `done` has either `content` or `supportRisk`.
+      required: [id, status, progressPercent, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        status: { type: string, enum: [analysing, done, failed] }
+        progressPercent: { type: integer, minimum: 0, maximum: 100 }
+        errorCode: { $ref: "#/components/schemas/ErrorCode" }
+        content: { $ref: "#/components/schemas/ReportContent" }
+        supportRisk: { $ref: "#/components/schemas/SupportRisk" }
+        createdAt: { type: string, format: date-time }
+    DeepReportPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/DeepReport" } }
+        nextCursor: { type: string }
+
+    # Exports
+    SessionExport:
+      type: object
+      required: [session, messages]
+      properties:
+        session: { $ref: "#/components/schemas/Session" }
+        messages:
+          type: array
+          description: Oldest first.
+          items: { $ref: "#/components/schemas/Message" }
 
     # Indicators
     Score: { type: integer, minimum: 0, maximum: 100 }

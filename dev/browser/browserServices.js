@@ -3,6 +3,7 @@ import { browserChatFiles } from "./browserChatFiles";
 import BrowserDatePicker from "./BrowserDatePicker";
 import { browserDeviceLock } from "./browserDeviceLock";
 import { browserLinks } from "./browserLinks";
+import { browserSharingServices } from "./browserSharing";
 import { readLaunchParameter } from "./launchParameters";
 
 // The Cache API keeps these values apart from localStorage, which AsyncStorage uses and clears.
@@ -15,6 +16,7 @@ const secureStorage = {
 
 /** The preview's replacements for the device functions that a browser lacks. */
 export const createBrowserServices = (defaultApiUrl) => ({
+  ...browserSharingServices,
   apiUrl: readLaunchParameter("api") ?? defaultApiUrl,
   chatFiles: browserChatFiles,
   DatePicker: BrowserDatePicker,

@@ -3,8 +3,7 @@ import { useEffect } from "react";
 
 import { client } from "./client";
 import { reportServerUnreachable, useIsOnline } from "./connectivity";
-import { createMemoryQuery } from "./memory";
-import { queryKeys } from "./queryKeys";
+import { createContentKey, queryKeys } from "./queryKeys";
 
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
@@ -21,8 +20,8 @@ const handleEvent = (queryClient, { topic, id }) => {
   if (topic === "connected") {
     // Anything may have changed while the socket was down.
     queryClient.invalidateQueries({}, { cancelRefetch: false });
-  } else if (topic === "memory") {
-    queryClient.invalidateQueries({ queryKey: createMemoryQuery(id).queryKey, refetchType: "all" });
+  } else if (topic === "memory" || topic === "deepReports") {
+    queryClient.invalidateQueries({ queryKey: createContentKey(id, topic), refetchType: "all" });
   } else {
     queryClient.invalidateQueries({ queryKey: [topic] });
   }

@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { createDeepReportsQuery } from "./deepReports";
 import { createLatestImportQuery, useLatestImportQuery } from "./imports";
 import { createIndicatorsQuery } from "./indicators";
 import { createMemoryQuery } from "./memory";
@@ -28,6 +29,7 @@ const prefetchRelationship = async (queryClient, { id, updatedAt }) => {
       sessionsQuery,
       createIndicatorsQuery(id),
       createMemoryQuery(id),
+      createDeepReportsQuery(id),
       createLatestImportQuery(id),
     ].map(prefetchIfOutdated),
   );

@@ -3,6 +3,7 @@ import { useOfflinePrefetch } from "../api/offlinePrefetch";
 import { useAccount } from "../context/AuthContext";
 import { useDeviceSync } from "./hooks/useDeviceSync";
 import { useFollowUpNotifications } from "./hooks/useFollowUpNotifications";
+import { useSharedFileCleanup } from "./hooks/useSharedFileCleanup";
 
 /** Runs the signed-in app's effects in a component of their own, so they re-render no screen. */
 const BackgroundSync = () => {
@@ -10,6 +11,7 @@ const BackgroundSync = () => {
   useOfflinePrefetch();
   useDeviceSync();
   useFollowUpNotifications();
+  useSharedFileCleanup();
   return null;
 };
 

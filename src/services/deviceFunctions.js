@@ -2,17 +2,23 @@ import { chatFiles } from "./chatFiles";
 import DatePicker from "./DatePicker";
 import { deviceLock } from "./deviceLock";
 import { createEncryptedStorage } from "./encryptedStorage";
+import { fileSharing } from "./fileSharing";
+import { captureImage } from "./imageCapture";
 import { links } from "./links";
+import { pdfPrinter } from "./pdfPrinter";
 import { secureStorage } from "./secureStorage";
 import { deleteTemporaryFiles } from "./temporaryFiles";
 
 /** The services that need only the phone itself, and no store or push credentials. */
 export const deviceFunctions = {
+  captureImage,
   chatFiles,
   DatePicker,
   deleteTemporaryFiles,
   deviceLock,
   encryptedStorage: createEncryptedStorage(secureStorage),
+  fileSharing,
   links,
+  pdfPrinter,
   secureStorage,
 };

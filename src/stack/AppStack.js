@@ -10,8 +10,12 @@ import MemoryScreen from "../screens/history/MemoryScreen";
 import PaywallScreen from "../screens/paywall/PaywallScreen";
 import RelationshipEditorScreen from "../screens/relationship/RelationshipEditorScreen";
 import RelationshipScreen from "../screens/relationship/RelationshipScreen";
+import DeepReportScreen from "../screens/report/DeepReportScreen";
+import DeepReportsScreen from "../screens/report/DeepReportsScreen";
 import DeleteAccountScreen from "../screens/settings/DeleteAccountScreen";
 import PrivacyScreen from "../screens/settings/PrivacyScreen";
+import ShareCardScreen from "../screens/share/ShareCardScreen";
+import ShareReadingScreen from "../screens/share/ShareReadingScreen";
 import HelplinesScreen from "../screens/support/HelplinesScreen";
 import MainTabs from "./MainTabs";
 
@@ -24,6 +28,8 @@ const AppStack = () => (
   <Stack.Navigator screenOptions={{ headerShown: false }}>
     <Stack.Screen name="Main" component={MainTabs} />
     <Stack.Screen name="Consent" component={ConsentScreen} options={SLIDE_UP} />
+    <Stack.Screen name="DeepReport" component={DeepReportScreen} />
+    <Stack.Screen name="DeepReports" component={DeepReportsScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Stack.Screen
       name="FollowUp"
@@ -40,6 +46,8 @@ const AppStack = () => (
     <Stack.Screen name="RelationshipCard" component={RelationshipCardScreen} />
     <Stack.Screen name="RelationshipEditor" component={RelationshipEditorScreen} />
     <Stack.Screen name="Session" component={SessionScreen} />
+    <Stack.Screen name="ShareCard" component={ShareCardScreen} options={SLIDE_UP} />
+    <Stack.Screen name="ShareReading" component={ShareReadingScreen} options={SLIDE_UP} />
   </Stack.Navigator>
 );
 

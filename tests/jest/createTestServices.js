@@ -19,6 +19,7 @@ export const createTestServices = (overrides) => ({
   DatePicker,
   deleteTemporaryFiles: jest.fn(),
   encryptedStorage: createMemoryStorage(),
+  fileSharing: { shareFile: jest.fn(), deleteExpiredFiles: jest.fn() },
   links: {
     onReceive: () => () => {},
     openUrl: jest.fn(async () => {}),

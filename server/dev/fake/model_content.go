@@ -29,6 +29,9 @@ var (
 		"chat_summary": buildChatSummary,
 		"memory":       buildMemory,
 		"reading":      buildReading,
+
+		"report_overview": buildReportOverview,
+		"report_section":  buildReportSection,
 	}
 )
 
@@ -38,6 +41,7 @@ type promptInput struct {
 	Events  []analysis.MemoryEvent
 	Periods []model.ChatSummary
 	Sources []analysis.PromptSource
+	Topic   model.ReportTopic
 }
 
 func loadResponses[Responses any](fileName string) (responses Responses) {

@@ -10,13 +10,14 @@ type relationshipHistory struct {
 	events       []historyEvent
 }
 
-// historyEvent is an import when importMessageCount is set, and otherwise a typed situation.
+// historyEvent is a deep report, an import when importMessageCount is set, or otherwise a typed situation.
 type historyEvent struct {
 	daysAgo            int
 	importMessageCount int
 	text               string
 	helpStyle          model.HelpStyle
 	outcomeNote        string
+	isReport           bool
 }
 
 // The imports come first, because the daily quota never returns to an earlier date.
@@ -31,6 +32,7 @@ var relationshipHistories = []relationshipHistory{
 			{daysAgo: 18, text: "ما ردّت عليّ يومين", helpStyle: model.HelpStyleWhatToDo, outcomeNote: "اتصلت عليها وطلعت مشغولة مع أمها"},
 			{daysAgo: 9, importMessageCount: 1284},
 			{daysAgo: 2, text: "اعتذرت عن عزيمتها، وردّت: عادي تعودت، سوّي اللي يريحك", helpStyle: model.HelpStyleDirect},
+			{daysAgo: 2, isReport: true},
 		},
 	},
 	{

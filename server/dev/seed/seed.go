@@ -66,6 +66,10 @@ func (s seeder) createRelationship(ctx context.Context, history relationshipHist
 }
 
 func (s seeder) createEvent(ctx context.Context, relationshipID uuid.UUID, event historyEvent) error {
+	if event.isReport {
+		_, err := s.Service.CreateDeepReport(ctx, s.userID, relationshipID, uuid.New())
+		return err
+	}
 	if event.importMessageCount > 0 {
 		archive := fake.CreateArchive(fake.GenerateChat(event.importMessageCount, s.Clock.GetTime()))
 		_, err := s.Service.CreateImport(ctx, s.userID, service.ImportInput{RequestID: uuid.New(), RelationshipID: relationshipID, Archive: archive})

@@ -39,6 +39,7 @@ func (s *Service) getJobDefinitions() map[model.JobKind]jobDefinition {
 		jobFollowUp: {concurrency: 8, maxAttemptCount: 14, run: s.runFollowUpJob},
 		jobImport:   {concurrency: 4, maxAttemptCount: 3, run: s.runImportJob, recordFailure: recordImportFailure},
 		jobMemory:   {concurrency: 8, maxAttemptCount: 180, run: s.runMemoryJob},
+		jobReport:   {concurrency: 4, maxAttemptCount: 3, run: s.runReportJob, recordFailure: recordReportFailure},
 	}
 }
 
