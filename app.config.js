@@ -1,3 +1,7 @@
+const blockedPermissions = require("./plugins/blockedPermissions");
+const { appName } = require("./src/i18n/ar/common.json");
+const widgetText = require("./src/i18n/ar/widget.json");
+
 const BACKGROUND_COLOR = "#020406";
 const ACCENT_COLOR = "#17CBE8";
 const APPLICATION_ID = "app.lammah";
@@ -8,6 +12,24 @@ const CHAT_EXPORT_TYPES = [
   "application/octet-stream",
 ];
 
+const PERMISSION_TEXT = {
+  faceId: "نستخدم بصمة الوجه عشان ما يفتح لمّاح أحد غيرك.",
+  readPhotos: "نحتاج صور المحادثات اللي ودّك نقراها، وما نشوف غيرها.",
+  addPhotos: "نحتاج إذنك عشان نحفظ البطاقة في صورك.",
+};
+
+const ANDROID_WIDGET = {
+  name: "DraftCheckWidget",
+  label: widgetText.title,
+  description: widgetText.description,
+  previewImage: "./assets/widget-preview.png",
+  minWidth: "110dp",
+  minHeight: "110dp",
+  targetCellWidth: 2,
+  targetCellHeight: 2,
+};
+const WIDGET_FONT = "./targets/widget/IBMPlexSansArabic_700Bold.ttf";
+
 module.exports = {
   name: "Lammah",
   slug: "lammah",
@@ -17,12 +39,22 @@ module.exports = {
   orientation: "portrait",
   userInterfaceStyle: "dark",
   backgroundColor: BACKGROUND_COLOR,
+  primaryColor: ACCENT_COLOR,
   icon: "./assets/icon.png",
   locales: { ar: "./assets/locales/ar.json" },
-  ios: { bundleIdentifier: APPLICATION_ID, infoPlist: { CFBundleDevelopmentRegion: "ar" } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    infoPlist: {
+      CFBundleDevelopmentRegion: "ar",
+      // The share sheet's Save Image action needs it.
+      NSPhotoLibraryAddUsageDescription: PERMISSION_TEXT.addPhotos,
+    },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    blockedPermissions,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/monochrome-icon.png",
@@ -30,12 +62,21 @@ module.exports = {
     },
   },
   plugins: [
+    [
+      "expo-image-picker",
+      {
+        photosPermission: PERMISSION_TEXT.readPhotos,
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ["expo-local-authentication", { faceIDPermission: PERMISSION_TEXT.faceId }],
     ["expo-localization", { supportsRTL: true, forcesRTL: true, supportedLocales: ["ar"] }],
     [
       "expo-notifications",
       { icon: "./assets/notification-icon.png", color: ACCENT_COLOR, defaultChannel: "follow-ups" },
     ],
-    "expo-secure-store",
+    ["expo-secure-store", { configureAndroidBackup: false }],
     [
       "expo-sharing",
       {
@@ -51,5 +92,10 @@ module.exports = {
       "expo-splash-screen",
       { image: "./assets/splash-icon.png", imageWidth: 140, backgroundColor: BACKGROUND_COLOR },
     ],
+    "@bacons/apple-targets",
+    ["react-native-android-widget", { widgets: [ANDROID_WIDGET], fonts: [WIDGET_FONT] }],
+    "./plugins/withAndroidAccentColor",
+    "./plugins/withDataExtractionRules",
+    ["./plugins/withShareExtensionName", { displayName: appName }],
   ],
 };

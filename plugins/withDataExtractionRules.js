@@ -1,0 +1,23 @@
+const { cp } = require("node:fs/promises");
+const path = require("node:path");
+
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require("expo/config-plugins");
+
+const RESOURCE_NAME = "data_extraction_rules";
+
+const copyRules = async (config) => {
+  const fileName = `${RESOURCE_NAME}.xml`;
+  const outputDirectory = path.join(config.modRequest.platformProjectRoot, "app/src/main/res/xml");
+  await cp(path.join(__dirname, fileName), path.join(outputDirectory, fileName));
+  return config;
+};
+
+const referenceRules = (config) => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
+  application.$["android:dataExtractionRules"] = `@xml/${RESOURCE_NAME}`;
+  return config;
+};
+
+/** From Android 12, `allowBackup: false` no longer keeps app data out of a device-to-device transfer. */
+module.exports = (config) =>
+  withAndroidManifest(withDangerousMod(config, ["android", copyRules]), referenceRules);
