@@ -1,6 +1,6 @@
 const blockedPermissions = require("./plugins/blockedPermissions");
 const { appName } = require("./src/i18n/ar/common.json");
-const widgetText = require("./src/i18n/ar/widget.json");
+const { permissions: permissionText, widget: widgetText } = require("./src/i18n/nativeText.json");
 
 const BACKGROUND_COLOR = "#020406";
 const ACCENT_COLOR = "#17CBE8";
@@ -11,12 +11,6 @@ const CHAT_EXPORT_TYPES = [
   "application/json",
   "application/octet-stream",
 ];
-
-const PERMISSION_TEXT = {
-  faceId: "نستخدم بصمة الوجه عشان ما يفتح لمّاح أحد غيرك.",
-  readPhotos: "نحتاج صور المحادثات اللي ودّك نقراها، وما نشوف غيرها.",
-  addPhotos: "نحتاج إذنك عشان نحفظ البطاقة في صورك.",
-};
 
 const ANDROID_WIDGET = {
   name: "DraftCheckWidget",
@@ -48,7 +42,7 @@ module.exports = {
     infoPlist: {
       CFBundleDevelopmentRegion: "ar",
       // The share sheet's Save Image action needs it.
-      NSPhotoLibraryAddUsageDescription: PERMISSION_TEXT.addPhotos,
+      NSPhotoLibraryAddUsageDescription: permissionText.addPhotos,
     },
   },
   android: {
@@ -65,12 +59,12 @@ module.exports = {
     [
       "expo-image-picker",
       {
-        photosPermission: PERMISSION_TEXT.readPhotos,
+        photosPermission: permissionText.readPhotos,
         cameraPermission: false,
         microphonePermission: false,
       },
     ],
-    ["expo-local-authentication", { faceIDPermission: PERMISSION_TEXT.faceId }],
+    ["expo-local-authentication", { faceIDPermission: permissionText.faceId }],
     ["expo-localization", { supportsRTL: true, forcesRTL: true, supportedLocales: ["ar"] }],
     [
       "expo-notifications",

@@ -83,7 +83,7 @@ test("every iOS target is signed with APPLE_TEAM_ID", () => {
 });
 
 test("the iOS widget has the link and the text of the Android widget", () => {
-  const { title, action, description } = JSON.parse(readOutput("src/i18n/ar/widget.json"));
+  const { title, action, description } = JSON.parse(readOutput("src/i18n/nativeText.json")).widget;
   const source = readOutput("targets/widget/DraftCheckWidget.swift");
 
   for (const expected of ["lammah://before-you-send", title, action, description])

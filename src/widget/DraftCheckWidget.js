@@ -1,7 +1,7 @@
 import { FlexWidget, SvgWidget, TextWidget } from "react-native-android-widget";
 
 import logo from "../../assets/logo.svg";
-import widgetText from "../i18n/ar/widget.json";
+import nativeText from "../i18n/nativeText.json";
 import { colors, gradients, radii, spacing, typography } from "../theme";
 
 const { fontFamily } = typography.title;
@@ -14,12 +14,12 @@ const DraftCheckWidget = () => (
   <FlexWidget
     clickAction="OPEN_URI"
     clickActionData={{ uri: "lammah://before-you-send" }}
-    accessibilityLabel={widgetText.title}
+    accessibilityLabel={nativeText.widget.title}
     style={styles.widget}
   >
     <SvgWidget svg={logo} style={styles.logo} />
-    <TextWidget text={widgetText.title} allowFontScaling={false} style={styles.title} />
-    <TextWidget text={widgetText.action} allowFontScaling={false} style={styles.action} />
+    <TextWidget text={nativeText.widget.title} allowFontScaling={false} style={styles.title} />
+    <TextWidget text={nativeText.widget.action} allowFontScaling={false} style={styles.action} />
   </FlexWidget>
 );
 
