@@ -3,6 +3,7 @@ module.exports = {
     "dev/index.js",
     "dev/*.config.js",
     "benchmarks/*.mjs",
+    "targets/*/expo-target.config.js",
     "tests/**/*.spec.js",
     "tests/jest/nodeCrypto.js",
   ],

@@ -236,6 +236,39 @@ paths:
               schema: { $ref: "#/components/schemas/Exchange" }
         default: { $ref: "#/components/responses/Error" }
 
+  # Draft checks
+  /draft-checks:
+    get:
+      operationId: listDraftChecks
+      responses:
+        "200":
+          description: The latest check, which is the only one stored, or none.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/DraftCheckList" }
+        default: { $ref: "#/components/responses/Error" }
+    post:
+      operationId: createDraftCheck
+      summary: Check an unsent message and replace the stored check. Costs one draft check.
+      description: Repeating the `requestId` of a replaced or deleted check is a 404.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/DraftCheckInput" }
+      responses:
+        "201":
+          description: The stored check.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/DraftCheck" }
+        default: { $ref: "#/components/responses/Error" }
+    delete:
+      operationId: deleteDraftChecks
+      responses:
+        "204": { description: No check is stored. }
+        default: { $ref: "#/components/responses/Error" }
+
   # Sessions
   /relationships/{relationshipId}/sessions:
     parameters:
@@ -806,6 +839,42 @@ components:
       properties:
         userMessage: { $ref: "#/components/schemas/Message" }
         assistantMessage: { $ref: "#/components/schemas/Message" }
+
+    # Draft checks
+    DraftCheckInput:
+      type: object
+      additionalProperties: false
+      required: [requestId, draft]
+      properties:
+        requestId: { $ref: "#/components/schemas/IdempotencyKey" }
+        relationshipId: { type: string, format: uuid }
+        draft: { type: string, maxLength: 2000 }
+    ReceptionTone: { type: string, enum: [warm, neutral, cold, harsh] }
+    DraftAdvice:
+      type: object
+      required: [receptionTone, reception, calmer, warmer]
+      properties:
+        receptionTone: { $ref: "#/components/schemas/ReceptionTone" }
+        reception: { type: string }
+        calmer: { type: string }
+        warmer: { type: string }
+    DraftCheck:
+      type: object
+      description: It has either `advice` or `supportRisk`.
+      required: [id, requestId, draft, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        requestId: { $ref: "#/components/schemas/IdempotencyKey" }
+        relationshipId: { type: string, format: uuid }
+        draft: { type: string }
+        advice: { $ref: "#/components/schemas/DraftAdvice" }
+        supportRisk: { $ref: "#/components/schemas/SupportRisk" }
+        createdAt: { type: string, format: date-time }
+    DraftCheckList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, maxItems: 1, items: { $ref: "#/components/schemas/DraftCheck" } }
 
     # Sessions
     Session:

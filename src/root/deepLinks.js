@@ -1,6 +1,14 @@
 /** Each pattern matches the part of a `lammah://` URL after the scheme. */
 const DEEP_LINKS = [
   {
+    // The home-screen widget opens this link.
+    pattern: /^before-you-send$/,
+    createRoute: () => ({
+      name: "Main",
+      params: { screen: "DraftCheck", params: { launchedAt: Date.now() } },
+    }),
+  },
+  {
     // The share sheet opens this link. The timestamp makes a second share a new request.
     pattern: /^expo-sharing$/,
     createRoute: () => ({ name: "ImportChat", params: { sharedAt: Date.now() } }),

@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import House from "lucide-react-native/icons/house";
+import PenLine from "lucide-react-native/icons/pen-line";
 import Settings from "lucide-react-native/icons/settings";
 
 import { useTranslate } from "../i18n";
+import DraftCheckScreen from "../screens/draftCheck/DraftCheckScreen";
 import HomeScreen from "../screens/home/HomeScreen";
 import SettingsScreen from "../screens/settings/SettingsScreen";
 import MainTabBar from "./components/MainTabBar";
@@ -20,6 +22,11 @@ const MainTabs = () => {
         name="Home"
         component={HomeScreen}
         options={{ title: t("home.tab"), tabBarIcon: House }}
+      />
+      <Tabs.Screen
+        name="DraftCheck"
+        component={DraftCheckScreen}
+        options={{ title: t("draftCheck.title"), tabBarIcon: PenLine }}
       />
       <Tabs.Screen
         name="Settings"

@@ -27,6 +27,7 @@ var (
 	respondersBySchemaName = map[string]func(promptInput) jsonObject{
 		"chat_reading": buildChatReading,
 		"chat_summary": buildChatSummary,
+		"draft_check":  buildDraftCheck,
 		"memory":       buildMemory,
 		"reading":      buildReading,
 
@@ -38,6 +39,7 @@ var (
 // promptInput has the fields of every prompt's user message.
 type promptInput struct {
 	analysis.AdviceOptions
+	Draft   string
 	Events  []analysis.MemoryEvent
 	Periods []model.ChatSummary
 	Sources []analysis.PromptSource

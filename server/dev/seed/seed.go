@@ -45,7 +45,7 @@ func CreateAccounts(ctx context.Context, server *devserver.Server) error {
 			return err
 		}
 	}
-	return nil
+	return seeder.createDraftCheck(ctx)
 }
 
 func (s seeder) createRelationship(ctx context.Context, history relationshipHistory) error {

@@ -6,7 +6,7 @@ import { useUpdateUserMutation, useUser } from "../../api/user";
 import { useAuth } from "../../context/AuthContext";
 import { getDeviceTimeZone } from "../../utils/timeZone";
 
-/** Renews the token and reports the time zone. A failure is retried at the next return to the foreground. */
+/** Renews the token and reports the time zone and the first launch. A failure is retried at the next return to the foreground. */
 export const useDeviceSync = () => {
   const user = useUser();
   const isOnline = useIsOnline();
@@ -17,6 +17,7 @@ export const useDeviceSync = () => {
     renewExpiringToken().catch(() => {});
     const timeZone = getDeviceTimeZone();
     if (timeZone !== user.timeZone) updateUser.mutate({ timeZone });
+    if (!user.widgetReady) updateUser.mutate({ widgetReady: true });
   });
 
   useEffect(() => {

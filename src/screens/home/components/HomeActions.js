@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import FileUp from "lucide-react-native/icons/file-up";
+import PenLine from "lucide-react-native/icons/pen-line";
 import Scale from "lucide-react-native/icons/scale";
 import { StyleSheet, View } from "react-native";
 
@@ -42,6 +43,13 @@ const HomeActions = () => {
           hint={t("home.importHint")}
           isDisabled={!isOnline}
           onPress={() => startAnalysis("ImportChat")}
+        />
+        <HomeActionTile
+          icon={PenLine}
+          color={colors.warning}
+          title={t("draftCheck.title")}
+          hint={t("draftCheck.homeHint")}
+          onPress={() => navigation.navigate("DraftCheck")}
         />
       </View>
       <View style={layout.tileRow}>
