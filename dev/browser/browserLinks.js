@@ -15,4 +15,9 @@ export const browserLinks = {
   },
   openUrl: async (url) => window.open(url),
   openSystemSettings: async () => window.alert("A phone opens its settings here."),
+  shareText: async (text) => {
+    await navigator.clipboard.writeText(text);
+    window.alert("A phone opens its share sheet here. The text was copied instead.");
+    return true;
+  },
 };

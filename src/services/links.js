@@ -1,4 +1,5 @@
 import * as Linking from "expo-linking";
+import { Share } from "react-native";
 
 /**
  * @typedef {object} Links
@@ -6,6 +7,8 @@ import * as Linking from "expo-linking";
  *   launched the app and each later one. Returns the function that unsubscribes.
  * @property {(url: string) => Promise<unknown>} openUrl
  * @property {() => Promise<void>} openSystemSettings
+ * @property {(text: string) => Promise<boolean>} shareText Opens the share sheet. Resolves to false
+ *   when the user dismisses it, which only iOS reports.
  */
 
 /** @type {Links} */
@@ -17,4 +20,5 @@ export const links = {
   },
   openUrl: (url) => Linking.openURL(url),
   openSystemSettings: () => Linking.openSettings(),
+  shareText: async (text) => (await Share.share({ message: text })).action === Share.sharedAction,
 };

@@ -98,7 +98,8 @@ func getActiveReservation(ctx context.Context, store *repository.Store, user mod
 	return reservation, err
 }
 
-// settleReservation records resultID for retries and charges the unit unless isFree.
+// settleReservation records resultID for retries. Unless isFree, it charges the unit and grants a
+// pending invite reward, so tx must come from runSettlementTransaction.
 func (tx *transaction) settleReservation(ctx context.Context, reservation model.QuotaReservation, resultID uuid.UUID, isFree bool) error {
 	reservation.ResultID, reservation.Status = &resultID, model.ReservationCharged
 	if isFree {
@@ -107,7 +108,10 @@ func (tx *transaction) settleReservation(ctx context.Context, reservation model.
 	if err := tx.UpdateFields(ctx, &reservation, "ResultID", "Status"); err != nil || isFree {
 		return err
 	}
-	return tx.IncrementUsage(ctx, reservation)
+	if err := tx.IncrementUsage(ctx, reservation); err != nil {
+		return err
+	}
+	return tx.grantInviteReward(ctx)
 }
 
 func releaseReservation(ctx context.Context, store *repository.Store, userID, reservationID uuid.UUID) error {

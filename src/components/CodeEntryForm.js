@@ -1,0 +1,89 @@
+import { getStringAsync } from "expo-clipboard";
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import { useController, useForm } from "react-hook-form";
+
+import { useErrorText } from "../hooks/useErrorText";
+import { useTranslate } from "../i18n";
+import { colors, gradients } from "../theme";
+import Button from "./Button";
+import OfflineNotice from "./OfflineNotice";
+import Screen from "./Screen";
+import ScreenHeader from "./ScreenHeader";
+import ScreenIntro from "./ScreenIntro";
+import TextField from "./TextField";
+
+/**
+ * A screen that calls `onSubmit` with the one code that `extractCodes` finds in typed or pasted
+ * text, and shows its rejection beside the field. `textKey` is the i18n object that holds `title`,
+ * `body`, `field`, `submit`, `missing` and `ambiguous`.
+ */
+const CodeEntryForm = ({
+  icon,
+  textKey,
+  initialText = "",
+  extractCodes,
+  onSubmit,
+  ...inputProps
+}) => {
+  const t = useTranslate();
+  const getErrorText = useErrorText();
+  const { control, formState, handleSubmit, setError } = useForm({
+    defaultValues: { text: initialText },
+  });
+
+  const validate = (text) => {
+    const codeCount = extractCodes(text).length;
+    return codeCount === 1 || t(`${textKey}.${codeCount === 0 ? "missing" : "ambiguous"}`);
+  };
+  const { field, fieldState } = useController({ control, name: "text", rules: { validate } });
+
+  const submitForm = handleSubmit(async ({ text }) => {
+    try {
+      await onSubmit(extractCodes(text)[0]);
+    } catch (error) {
+      setError("text", { message: getErrorText(error) });
+    }
+  });
+
+  return (
+    <Screen
+      gradient={gradients.roseScreen}
+      header={<ScreenHeader />}
+      footer={
+        <Button
+          label={t(`${textKey}.submit`)}
+          isLoading={formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <OfflineNotice />
+      <ScreenIntro
+        icon={icon}
+        color={colors.rose}
+        title={t(`${textKey}.title`)}
+        body={t(`${textKey}.body`)}
+      />
+      <TextField
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        label={t(`${textKey}.field`)}
+        value={field.value}
+        errorText={fieldState.error?.message}
+        onChangeText={field.onChange}
+        onSubmitEditing={() => submitForm()}
+        {...inputProps}
+      />
+      <Button
+        isCompact
+        variant="secondary"
+        icon={ClipboardPaste}
+        label={t("common.paste")}
+        onPress={async () => field.onChange((await getStringAsync()) || field.value)}
+      />
+    </Screen>
+  );
+};
+
+export default CodeEntryForm;

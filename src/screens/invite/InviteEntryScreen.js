@@ -1,0 +1,46 @@
+import Gift from "lucide-react-native/icons/gift";
+
+import { useRedeemInviteCodeMutation } from "../../api/invites";
+import CodeEntryForm from "../../components/CodeEntryForm";
+import EmptyState from "../../components/EmptyState";
+import Screen from "../../components/Screen";
+import ScreenHeader from "../../components/ScreenHeader";
+import { useTranslate } from "../../i18n";
+import { colors, gradients } from "../../theme";
+import { extractInviteCodes } from "../../utils/sharedCodes";
+
+/** An invite link opens it with `code` filled in. */
+const InviteEntryScreen = ({ navigation, route }) => {
+  const t = useTranslate();
+  const redeemCode = useRedeemInviteCodeMutation();
+
+  if (redeemCode.isSuccess) {
+    return (
+      <Screen gradient={gradients.roseScreen} header={<ScreenHeader />}>
+        <EmptyState
+          icon={Gift}
+          color={colors.rose}
+          title={t("invite.reward.pending")}
+          body={t("invite.reward.pendingBody")}
+          action={{
+            label: t("invite.reward.start"),
+            onPress: () => navigation.popTo("Main", { screen: "Home" }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <CodeEntryForm
+      icon={Gift}
+      textKey="invite.entry"
+      autoCapitalize="characters"
+      keyboardType="ascii-capable"
+      initialText={route.params?.code}
+      extractCodes={extractInviteCodes}
+      onSubmit={redeemCode.mutateAsync}
+    />
+  );
+};
+
+export default InviteEntryScreen;
