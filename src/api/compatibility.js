@@ -49,11 +49,12 @@ export const useCompatibilityTestQuery = (testId) => {
   return useQuery({
     queryKey: ["compatibility", "test", testId],
     queryFn: () => getTest(testId),
-    placeholderData: () =>
+    initialData: () =>
       queryClient
         .getQueryData(LIST_KEY)
         ?.pages.flatMap((page) => page.items)
         .find(({ id }) => id === testId),
+    staleTime: 0,
     refetchInterval: ({ state }) =>
       state.data?.status === "waiting_partner" && WAITING_POLL_INTERVAL_MS,
     gcTime: 0,

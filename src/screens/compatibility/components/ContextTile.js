@@ -5,7 +5,7 @@ import AppText from "../../../components/AppText";
 import Card from "../../../components/Card";
 import IconBadge from "../../../components/IconBadge";
 import { useTranslate } from "../../../i18n";
-import { colors, layout } from "../../../theme";
+import { colors, layout, spacing } from "../../../theme";
 import { useAnswerProgress } from "../hooks/useAnswerProgress";
 import { CONTEXT_BADGES } from "../questionnaires";
 
@@ -23,7 +23,7 @@ const ContextTile = ({ context }) => {
     >
       <IconBadge {...CONTEXT_BADGES[context]} />
       <View style={layout.fill}>
-        <AppText variant="heading">{t(`compatibility.contexts.${context}.name`)}</AppText>
+        <AppText variant="label">{t(`compatibility.contexts.${context}.name`)}</AppText>
         {answers.length > 0 ? (
           <AppText variant="caption" color={colors.accent}>
             {t("compatibility.savedProgress", { number: questionIndex + 1 })}
@@ -36,6 +36,8 @@ const ContextTile = ({ context }) => {
   );
 };
 
-const styles = StyleSheet.create({ tile: { ...layout.row, flex: 1 } });
+const styles = StyleSheet.create({
+  tile: { ...layout.row, flex: 1, paddingHorizontal: spacing.card - spacing.xs },
+});
 
 export default ContextTile;

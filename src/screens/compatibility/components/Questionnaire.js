@@ -15,7 +15,7 @@ import SectionLabel from "../../../components/SectionLabel";
 import StepIndicator from "../../../components/StepIndicator";
 import { useErrorText } from "../../../hooks/useErrorText";
 import { useTranslate } from "../../../i18n";
-import { colors, layout, spacing } from "../../../theme";
+import { colors, layout, spacing, typography } from "../../../theme";
 import { listQuestions, TOPIC_ICONS } from "../questionnaires";
 
 const ANSWER_VALUES = [5, 4, 3, 2, 1];
@@ -46,11 +46,7 @@ const Questionnaire = ({ context, progress, mutation, onSubmit }) => {
 
   const footer = (
     <>
-      {isLastQuestion && mutation.isError ? (
-        <FieldError text={getErrorText(mutation.error)} />
-      ) : (
-        <Footnote isCentered icon={EyeOff} text={t("compatibility.question.privacy")} />
-      )}
+      {isLastQuestion && mutation.isError && <FieldError text={getErrorText(mutation.error)} />}
       <View style={layout.tileRow}>
         {questionIndex > 0 && (
           <Button
@@ -77,11 +73,15 @@ const Questionnaire = ({ context, progress, mutation, onSubmit }) => {
       <StepIndicator stepNumber={questionIndex + 1} stepCount={questions.length} />
       <FadeIn style={[layout.tightColumn, isTallScreen && styles.tallQuestion]}>
         <SectionLabel icon={TOPIC_ICONS[topic]} label={topicName} color={colors.rose} />
-        <AppText role="heading" variant={isTallScreen ? "title" : "heading"}>
+        <AppText role="heading" variant="heading" style={isTallScreen && styles.tallStatement}>
           {statement}
         </AppText>
       </FadeIn>
-      <View role="radiogroup" aria-label={statement} style={layout.tightColumn}>
+      <View
+        role="radiogroup"
+        aria-label={statement}
+        style={{ gap: isTallScreen ? spacing.sm : spacing.xs }}
+      >
         {ANSWER_VALUES.map((value) => (
           <OptionCard
             key={value}
@@ -91,11 +91,18 @@ const Questionnaire = ({ context, progress, mutation, onSubmit }) => {
           />
         ))}
       </View>
+      <View style={styles.privacy}>
+        <Footnote isCentered icon={EyeOff} text={t("compatibility.question.privacy")} />
+      </View>
     </Screen>
   );
 };
 
-// The height fits three lines, so the answers stay under the thumb from one question to the next.
-const styles = StyleSheet.create({ tallQuestion: { minHeight: 144, paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  // The height fits three lines, so the answers stay under the thumb from one question to the next.
+  tallQuestion: { minHeight: 162, paddingTop: spacing.md },
+  tallStatement: { ...typography.title, fontSize: 25, lineHeight: 40 },
+  privacy: { marginTop: "auto", marginBottom: -spacing.xxl },
+});
 
 export default Questionnaire;
