@@ -14,12 +14,12 @@ import TextField from "./TextField";
 
 /**
  * A screen that calls `onSubmit` with the one code that `extractCodes` finds in typed or pasted
- * text, and shows its rejection beside the field. `textKey` is the i18n object that holds `title`,
- * `body`, `field`, `submit`, `missing` and `ambiguous`.
+ * text, and shows its rejection beside the field. `texts` holds `title`, `body`, `field`, `submit`,
+ * `missing` and `ambiguous`.
  */
 const CodeEntryForm = ({
   icon,
-  textKey,
+  texts,
   initialText = "",
   extractCodes,
   onSubmit,
@@ -33,7 +33,8 @@ const CodeEntryForm = ({
 
   const validate = (text) => {
     const codeCount = extractCodes(text).length;
-    return codeCount === 1 || t(`${textKey}.${codeCount === 0 ? "missing" : "ambiguous"}`);
+    if (codeCount === 0) return texts.missing;
+    return codeCount === 1 || texts.ambiguous;
   };
   const { field, fieldState } = useController({ control, name: "text", rules: { validate } });
 
@@ -50,25 +51,16 @@ const CodeEntryForm = ({
       gradient={gradients.roseScreen}
       header={<ScreenHeader />}
       footer={
-        <Button
-          label={t(`${textKey}.submit`)}
-          isLoading={formState.isSubmitting}
-          onPress={submitForm}
-        />
+        <Button label={texts.submit} isLoading={formState.isSubmitting} onPress={submitForm} />
       }
     >
       <OfflineNotice />
-      <ScreenIntro
-        icon={icon}
-        color={colors.rose}
-        title={t(`${textKey}.title`)}
-        body={t(`${textKey}.body`)}
-      />
+      <ScreenIntro icon={icon} color={colors.rose} title={texts.title} body={texts.body} />
       <TextField
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
-        label={t(`${textKey}.field`)}
+        label={texts.field}
         value={field.value}
         errorText={fieldState.error?.message}
         onChangeText={field.onChange}

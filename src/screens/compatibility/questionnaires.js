@@ -38,12 +38,12 @@ export const TOPIC_ICONS = {
 
 /** Lists the questions in the order of questionnaires.json, which is the order that the server scores. */
 export const listQuestions = (context) =>
-  Object.entries(questionnaires[context]).flatMap(([topic, { name, statements }]) =>
-    statements.map((statement) => ({ topic, topicName: name, statement })),
+  Object.entries(questionnaires[context]).flatMap(([topic, { statements }]) =>
+    statements.map((_statement, index) => ({
+      topic,
+      statementKey: `questionnaires.${context}.${topic}.statements.${index}`,
+    })),
   );
-
-/** @returns {{ name: string, opener: string }} */
-export const getTopicText = (context, topic) => questionnaires[context][topic];
 
 /** Returns a key of `compatibility.result.verdicts`. Two sets of random answers score about 60. */
 export const getVerdictKey = (score) => {

@@ -3,6 +3,7 @@ import { CONTEXT_BADGES, listQuestions, TOPIC_ICONS } from "./questionnaires";
 
 const contexts = Object.keys(CONTEXT_BADGES);
 const questions = contexts.flatMap(listQuestions);
+const topics = Object.values(questionnaires).flatMap(Object.values);
 
 test.each(contexts)("the %s context has 6 topics of 2 statements", (context) => {
   const actual = Object.values(questionnaires[context]).map(({ statements }) => statements.length);
@@ -11,13 +12,11 @@ test.each(contexts)("the %s context has 6 topics of 2 statements", (context) => 
 });
 
 test("the 48 statements are distinct", () => {
-  expect(new Set(questions.map(({ statement }) => statement)).size).toBe(48);
+  expect(new Set(topics.flatMap(({ statements }) => statements)).size).toBe(48);
 });
 
 test("the 24 openers are distinct questions", () => {
-  const openers = Object.values(questionnaires)
-    .flatMap(Object.values)
-    .map(({ opener }) => opener);
+  const openers = topics.map(({ opener }) => opener);
 
   expect(new Set(openers.filter((opener) => opener.endsWith("؟"))).size).toBe(24);
 });

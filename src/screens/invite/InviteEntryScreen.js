@@ -33,7 +33,14 @@ const InviteEntryScreen = ({ navigation, route }) => {
   return (
     <CodeEntryForm
       icon={Gift}
-      textKey="invite.entry"
+      texts={{
+        title: t("invite.entry.title"),
+        body: t("invite.entry.body"),
+        field: t("invite.entry.field"),
+        submit: t("invite.entry.submit"),
+        missing: t("invite.entry.missing"),
+        ambiguous: t("invite.entry.ambiguous"),
+      }}
       autoCapitalize="characters"
       keyboardType="ascii-capable"
       initialText={route.params?.code}

@@ -28,7 +28,8 @@ const Questionnaire = ({ context, progress, mutation, onSubmit }) => {
   const isTallScreen = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
   const { questionIndex, answers, selectAnswer, openQuestion } = progress;
   const questions = listQuestions(context);
-  const { topic, topicName, statement } = questions[questionIndex];
+  const { topic, statementKey } = questions[questionIndex];
+  const statement = t(statementKey);
   const isLastQuestion = questionIndex === questions.length - 1;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(statement), [statement]);
@@ -72,7 +73,11 @@ const Questionnaire = ({ context, progress, mutation, onSubmit }) => {
     <Screen key={questionIndex} header={header} footer={footer}>
       <StepIndicator stepNumber={questionIndex + 1} stepCount={questions.length} />
       <FadeIn style={[layout.tightColumn, isTallScreen && styles.tallQuestion]}>
-        <SectionLabel icon={TOPIC_ICONS[topic]} label={topicName} color={colors.rose} />
+        <SectionLabel
+          icon={TOPIC_ICONS[topic]}
+          label={t(`questionnaires.${context}.${topic}.name`)}
+          color={colors.rose}
+        />
         <AppText role="heading" variant="heading" style={isTallScreen && styles.tallStatement}>
           {statement}
         </AppText>

@@ -15,12 +15,16 @@ import SectionLabel from "../../../components/SectionLabel";
 import { useTranslate } from "../../../i18n";
 import { colors, layout, spacing } from "../../../theme";
 import { formatDate } from "../../../utils/dates";
-import { getTopicText, getVerdictKey } from "../questionnaires";
+import { getVerdictKey } from "../questionnaires";
 
 const TestResult = ({ test: { context, result, completedAt } }) => {
   const t = useTranslate();
-  const sharedTopics = result.shared.map((topic) => getTopicText(context, topic));
-  const topicsToDiscuss = result.discuss.map((topic) => getTopicText(context, topic));
+  const getTopicText = (topic) => ({
+    name: t(`questionnaires.${context}.${topic}.name`),
+    opener: t(`questionnaires.${context}.${topic}.opener`),
+  });
+  const sharedTopics = result.shared.map(getTopicText);
+  const topicsToDiscuss = result.discuss.map(getTopicText);
 
   return (
     <FadeIn style={layout.column}>
