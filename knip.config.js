@@ -3,6 +3,7 @@ module.exports = {
     "dev/index.js",
     "dev/*.config.js",
     "benchmarks/*.mjs",
+    "server/internal/web/static/*.js",
     "targets/*/expo-target.config.js",
     "tests/**/*.spec.js",
     "tests/jest/nodeCrypto.js",

@@ -320,6 +320,165 @@ paths:
               schema: { $ref: "#/components/schemas/MessagePage" }
         default: { $ref: "#/components/responses/Error" }
 
+  # Compatibility
+  /compatibility-tests:
+    get:
+      operationId: listCompatibilityTests
+      summary: List the tests that the user started or answered, newest first.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/CompatibilityTestPage" }
+        default: { $ref: "#/components/responses/Error" }
+    post:
+      operationId: createCompatibilityTest
+      summary: Store the owner's answers and issue a link for 7 days. Needs no consent or quota.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/CompatibilityTestInput" }
+      responses:
+        "201":
+          description: The waiting test.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/CompatibilityTest" }
+        default: { $ref: "#/components/responses/Error" }
+  /compatibility-tests/{testId}:
+    parameters:
+      - $ref: "#/components/parameters/TestId"
+    get:
+      operationId: getCompatibilityTest
+      responses:
+        "200":
+          description: The test.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/CompatibilityTest" }
+        default: { $ref: "#/components/responses/Error" }
+    delete:
+      operationId: deleteCompatibilityTest
+      responses:
+        "204": { description: The test was deleted. The other person sees it as removed. }
+        default: { $ref: "#/components/responses/Error" }
+  /compatibility-tests/{testId}/label:
+    parameters:
+      - $ref: "#/components/parameters/TestId"
+    put:
+      operationId: setCompatibilityLabel
+      summary: Set the label that only this user sees.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/CompatibilityLabelInput" }
+      responses:
+        "200":
+          description: The test.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/CompatibilityTest" }
+        default: { $ref: "#/components/responses/Error" }
+  /compatibility-tests/{testId}/renewals:
+    parameters:
+      - $ref: "#/components/parameters/TestId"
+    post:
+      operationId: renewCompatibilityLink
+      summary: Replace an expired link. A test in any other state is unchanged.
+      responses:
+        "200":
+          description: The test.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/CompatibilityTest" }
+        default: { $ref: "#/components/responses/Error" }
+  /compatibility-links/{linkToken}:
+    parameters:
+      - $ref: "#/components/parameters/LinkToken"
+    get:
+      operationId: getCompatibilityLink
+      responses:
+        "200":
+          description: What the link offers this user.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/CompatibilityLink" }
+        default: { $ref: "#/components/responses/Error" }
+  /compatibility-links/{linkToken}/answers:
+    parameters:
+      - $ref: "#/components/parameters/LinkToken"
+    post:
+      operationId: answerCompatibilityLink
+      summary: Submit the partner's answers. A repeat is ignored and gets the first result.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/CompatibilityAnswersInput" }
+      responses:
+        "201":
+          description: The partner's test.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/CompatibilityTest" }
+        default: { $ref: "#/components/responses/Error" }
+
+  # Invites
+  /invites:
+    get:
+      operationId: listInvites
+      summary: List the user's invites, newest first. They identify no invitee.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/InvitePage" }
+        default: { $ref: "#/components/responses/Error" }
+    post:
+      operationId: recordSentInvite
+      summary: Record that the user shared their link.
+      responses:
+        "204": { description: The invite is listed as sent. }
+        default: { $ref: "#/components/responses/Error" }
+  /invites/summary:
+    get:
+      operationId: getInviteSummary
+      responses:
+        "200":
+          description: The user's code and rewards.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/InviteSummary" }
+        default: { $ref: "#/components/responses/Error" }
+  /invites/redemptions:
+    post:
+      operationId: redeemInviteCode
+      summary: Redeem another user's code, once and before any analysis.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/InviteRedemptionInput" }
+      responses:
+        "204": { description: The first charged analysis will reward both users. }
+        default: { $ref: "#/components/responses/Error" }
+  /invites/reward-notice:
+    delete:
+      operationId: dismissRewardNotice
+      responses:
+        "204": { description: The rewards count as seen. }
+        default: { $ref: "#/components/responses/Error" }
+
   # Follow-ups
   /follow-ups:
     get:
@@ -541,6 +700,8 @@ components:
       schema: { $ref: "#/components/schemas/IdempotencyKey" }
     RelationshipId:
       { name: relationshipId, in: path, required: true, schema: { type: string, format: uuid } }
+    TestId: { name: testId, in: path, required: true, schema: { type: string, format: uuid } }
+    LinkToken: { name: linkToken, in: path, required: true, schema: { type: string } }
     SessionId: { name: sessionId, in: path, required: true, schema: { type: string, format: uuid } }
     MessageId: { name: messageId, in: path, required: true, schema: { type: string, format: uuid } }
     ReportId: { name: reportId, in: path, required: true, schema: { type: string, format: uuid } }
@@ -583,6 +744,13 @@ components:
         - invalid_code
         - invalid_email
         - invalid_request
+        - invite_code_own
+        - invite_code_unknown
+        - invite_ineligible
+        - invite_repeated
+        - link_expired
+        - link_own
+        - link_used
         - mail_unavailable
         - model_failed
         - no_evidence
@@ -896,6 +1064,129 @@ components:
       properties:
         items: { type: array, items: { $ref: "#/components/schemas/Session" } }
         nextCursor: { type: string }
+
+    # Compatibility
+    CompatibilityContext: { type: string, enum: [couple, friends, family, work] }
+    CompatibilityTopic:
+      type: string
+      enum:
+        - affection
+        - conflict
+        - contact
+        - decisions
+        - duties
+        - money
+        - outings
+        - privacy
+        - support
+        - time
+        - visits
+    CompatibilityAnswers:
+      type: array
+      description: In the order of the context's statements. No response holds answers.
+      minItems: 12
+      maxItems: 12
+      items: { type: integer, minimum: 1, maximum: 5 }
+    CompatibilityTestInput:
+      type: object
+      additionalProperties: false
+      required: [requestId, context, answers]
+      properties:
+        requestId: { $ref: "#/components/schemas/IdempotencyKey" }
+        context: { $ref: "#/components/schemas/CompatibilityContext" }
+        answers: { $ref: "#/components/schemas/CompatibilityAnswers" }
+    CompatibilityAnswersInput:
+      type: object
+      additionalProperties: false
+      required: [answers]
+      properties:
+        answers: { $ref: "#/components/schemas/CompatibilityAnswers" }
+    CompatibilityLabelInput:
+      type: object
+      additionalProperties: false
+      required: [label]
+      properties:
+        label: { type: string, maxLength: 40, description: A blank label clears it. }
+    CompatibilityResult:
+      type: object
+      additionalProperties: false
+      required: [score, shared, discuss]
+      properties:
+        score: { type: integer, minimum: 0, maximum: 100, multipleOf: 5 }
+        shared: { type: array, items: { $ref: "#/components/schemas/CompatibilityTopic" } }
+        discuss: { type: array, items: { $ref: "#/components/schemas/CompatibilityTopic" } }
+    CompatibilityTest:
+      type: object
+      description: One person's half of a joint test, with an ID and a label of its own.
+      additionalProperties: false
+      required: [id, context, status, expiresAt, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        context: { $ref: "#/components/schemas/CompatibilityContext" }
+        label: { type: string }
+        status:
+          type: string
+          description: A test is `removed` once the other person deletes it or their account.
+          enum: [waiting_partner, complete, expired, removed]
+        linkUrl: { type: string, description: Present while the status is `waiting_partner`. }
+        result: { $ref: "#/components/schemas/CompatibilityResult" }
+        expiresAt: { type: string, format: date-time }
+        completedAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+    CompatibilityTestPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/CompatibilityTest" } }
+        nextCursor: { type: string }
+    CompatibilityLink:
+      type: object
+      additionalProperties: false
+      required: [status, context]
+      properties:
+        status:
+          type: string
+          description: A link is `answered` for its partner, and `used` for any later user.
+          enum: [open, own, answered, used, expired]
+        context: { $ref: "#/components/schemas/CompatibilityContext" }
+        testId: { type: string, format: uuid, description: Present when `own` or `answered`. }
+
+    # Invites
+    InviteStatus: { type: string, enum: [sent, joined, rewarded] }
+    Invite:
+      type: object
+      additionalProperties: false
+      required: [id, status, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        status: { $ref: "#/components/schemas/InviteStatus" }
+        inviterRewardedAt:
+          type: string
+          format: date-time
+          description: Omitted from a rewarded invite past the inviter's limit of 10 in 30 days.
+        createdAt: { type: string, format: date-time }
+    InvitePage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/Invite" } }
+        nextCursor: { type: string }
+    InviteSummary:
+      type: object
+      required: [code, linkUrl, canRedeem, hasPendingReward, unseenRewardDayCount]
+      properties:
+        code: { type: string }
+        linkUrl: { type: string }
+        canRedeem: { type: boolean }
+        hasPendingReward: { type: boolean, description: A redeemed code awaits an analysis. }
+        rewardExpiresAt: { type: string, format: date-time, description: Omitted once past. }
+        unseenRewardDayCount: { type: integer, description: Plus days not yet announced. }
+    InviteRedemptionInput:
+      type: object
+      additionalProperties: false
+      required: [code]
+      properties:
+        code: { type: string, pattern: "^[A-Za-z0-9]{8}$" }
 
     # Follow-ups
     FollowUp:

@@ -13,6 +13,15 @@ const DEEP_LINKS = [
     pattern: /^expo-sharing$/,
     createRoute: () => ({ name: "ImportChat", params: { sharedAt: Date.now() } }),
   },
+  {
+    pattern: /^test\/(\w+)$/,
+    createRoute: (token) => ({ name: "CompatibilityLink", params: { token: token.toUpperCase() } }),
+  },
+  { pattern: /^invite$/, createRoute: () => ({ name: "Invite" }) },
+  {
+    pattern: /^invite\/(\w+)$/,
+    createRoute: (code) => ({ name: "InviteEntry", params: { code } }),
+  },
 ];
 
 /** Returns the `{ name, params }` of the route that url opens, or null. */

@@ -4,9 +4,16 @@ import RelationshipCardScreen from "../screens/card/RelationshipCardScreen";
 import SessionScreen from "../screens/chat/SessionScreen";
 import ImportChatScreen from "../screens/chatImport/ImportChatScreen";
 import ImportProgressScreen from "../screens/chatImport/ImportProgressScreen";
+import NewTestScreen from "../screens/compatibility/NewTestScreen";
+import TestLabelScreen from "../screens/compatibility/TestLabelScreen";
+import TestLinkEntryScreen from "../screens/compatibility/TestLinkEntryScreen";
+import TestLinkScreen from "../screens/compatibility/TestLinkScreen";
+import TestScreen from "../screens/compatibility/TestScreen";
 import ConsentScreen from "../screens/consent/ConsentScreen";
 import FollowUpScreen from "../screens/followUp/FollowUpScreen";
 import MemoryScreen from "../screens/history/MemoryScreen";
+import InviteEntryScreen from "../screens/invite/InviteEntryScreen";
+import InviteScreen from "../screens/invite/InviteScreen";
 import PaywallScreen from "../screens/paywall/PaywallScreen";
 import RelationshipEditorScreen from "../screens/relationship/RelationshipEditorScreen";
 import RelationshipScreen from "../screens/relationship/RelationshipScreen";
@@ -27,6 +34,15 @@ const SLIDE_UP = { animation: "slide_from_bottom" };
 const AppStack = () => (
   <Stack.Navigator screenOptions={{ headerShown: false }}>
     <Stack.Screen name="Main" component={MainTabs} />
+    <Stack.Screen name="CompatibilityLabel" component={TestLabelScreen} />
+    <Stack.Screen
+      name="CompatibilityLink"
+      component={TestLinkScreen}
+      getId={({ params }) => params.token}
+    />
+    <Stack.Screen name="CompatibilityLinkEntry" component={TestLinkEntryScreen} />
+    <Stack.Screen name="CompatibilityQuestions" component={NewTestScreen} />
+    <Stack.Screen name="CompatibilityTest" component={TestScreen} />
     <Stack.Screen name="Consent" component={ConsentScreen} options={SLIDE_UP} />
     <Stack.Screen name="DeepReport" component={DeepReportScreen} />
     <Stack.Screen name="DeepReports" component={DeepReportsScreen} />
@@ -39,6 +55,12 @@ const AppStack = () => (
     <Stack.Screen name="Helplines" component={HelplinesScreen} />
     <Stack.Screen name="ImportChat" component={ImportChatScreen} />
     <Stack.Screen name="ImportProgress" component={ImportProgressScreen} />
+    <Stack.Screen name="Invite" component={InviteScreen} />
+    <Stack.Screen
+      name="InviteEntry"
+      component={InviteEntryScreen}
+      getId={({ params }) => params?.code}
+    />
     <Stack.Screen name="Memory" component={MemoryScreen} />
     <Stack.Screen name="Paywall" component={PaywallScreen} options={SLIDE_UP} />
     <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -29,6 +29,7 @@ export const gradients = {
   button: ["#1AD3EF", "#17BCD9"],
   heroCard: ["#0F4A5C", "#0C2230", colors.surface],
   shareCard: ["#0F4A5C", "#0D1722", "#33241A"],
+  roseScreen: ["#2B1220", colors.background],
   accentScreen: ["#08222E", colors.background],
   amberScreen: ["#2B1E0F", colors.background],
 };

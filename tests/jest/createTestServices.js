@@ -24,6 +24,7 @@ export const createTestServices = (overrides) => ({
     onReceive: () => () => {},
     openUrl: jest.fn(async () => {}),
     openSystemSettings: jest.fn(),
+    shareText: jest.fn(async () => true),
   },
   push: createFakePush(),
   secureStorage: createMemoryStorage(),

@@ -45,6 +45,9 @@ func CreateAccounts(ctx context.Context, server *devserver.Server) error {
 			return err
 		}
 	}
+	if err := seeder.createPartnerHistory(ctx); err != nil {
+		return err
+	}
 	return seeder.createDraftCheck(ctx)
 }
 

@@ -49,6 +49,7 @@ func NewRouter(config config.Config, service *service.Service, hub *realtime.Hub
 	router.Use(observer.observeRequest, gin.CustomRecoveryWithWriter(nil, handlePanic), setSecurityHeaders)
 	router.NoRoute(writeNotFound)
 	router.GET("/static/:fileName", web.ServeStaticFile)
+	handler.addLandingPages(router, config)
 	router.GET("/health", func(c *gin.Context) { c.JSON(http.StatusOK, gin.H{"status": "ok"}) })
 	router.GET("/ready", handler.checkReadiness)
 	router.GET(basePath+"/events", handler.streamEvents)

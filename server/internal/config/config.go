@@ -17,6 +17,8 @@ type Config struct {
 	HTTPAddress      string        `env:"HTTP_ADDRESS" envDefault:":8080"`
 	MetricsAddress   string        `env:"METRICS_ADDRESS"`
 	PublicBaseURL    string        `env:"PUBLIC_BASE_URL,notEmpty"`
+	AppStoreURL      string        `env:"APP_STORE_URL"`
+	PlayStoreURL     string        `env:"PLAY_STORE_URL"`
 	TrustedProxies   []string      `env:"TRUSTED_PROXIES"`
 	DatabaseURL      string        `env:"DATABASE_URL,notEmpty"`
 	DatabasePoolSize int           `env:"DATABASE_POOL_SIZE" envDefault:"20"`
@@ -75,6 +77,8 @@ func (c Config) validate() error {
 		c.Secrets.validate(),
 		c.LLM.validate(),
 		validateHTTPURL("PUBLIC_BASE_URL", c.PublicBaseURL),
+		validateHTTPURL("APP_STORE_URL", c.AppStoreURL),
+		validateHTTPURL("PLAY_STORE_URL", c.PlayStoreURL),
 		validateHTTPURL("PUSH_GATEWAY_URL", c.PushGateway.URL),
 		validatePositive("DATABASE_POOL_SIZE", c.DatabasePoolSize),
 		validatePositive("SWEEP_INTERVAL", c.SweepInterval),

@@ -44,6 +44,9 @@ type User struct {
 	NotificationsOn   bool
 	WidgetReady       bool
 	CreatedAt         time.Time
+	// HasPendingInvite is set from the redemption of an invite code until its reward.
+	HasPendingInvite     bool
+	UnseenRewardDayCount int
 }
 
 // NewUser returns a free account with consent off.

@@ -112,7 +112,7 @@ func startAnalysis[Value any](ctx context.Context, tx *transaction, task request
 // finishAnalysis checks consent again, stores result and settles the quota in one transaction.
 // Requests and jobs both end here. A support message is not charged.
 func finishAnalysis[Value any](ctx context.Context, s *Service, reservation model.QuotaReservation, result analysis.Result[Value], storeResult storeResultFunc[Value]) (resultID uuid.UUID, err error) {
-	err = s.runUserTransaction(ctx, reservation.UserID, func(tx *transaction) (err error) {
+	err = s.runSettlementTransaction(ctx, reservation.UserID, func(tx *transaction) (err error) {
 		if _, err := getActiveReservation(ctx, tx.Store, tx.user, reservation.ID); err != nil {
 			return err
 		}

@@ -27,9 +27,13 @@ type transaction struct {
 // runUserTransaction locks the user, calls run, and after the commit sends the collected jobs and
 // events to Redis in the background.
 func (s *Service) runUserTransaction(ctx context.Context, userID uuid.UUID, run func(tx *transaction) error) error {
+	return s.runTransaction(ctx, func(store *repository.Store) (model.User, error) { return store.LockUser(ctx, userID) }, run)
+}
+
+func (s *Service) runTransaction(ctx context.Context, lockUser func(store *repository.Store) (model.User, error), run func(tx *transaction) error) error {
 	var tx transaction
 	err := s.store.RunTransaction(ctx, func(store *repository.Store) error {
-		user, err := store.LockUser(ctx, userID)
+		user, err := lockUser(store)
 		if err != nil {
 			return err
 		}
@@ -69,7 +73,7 @@ func (tx *transaction) addJob(ctx context.Context, kind model.JobKind, subjectID
 
 // addEvent tells the user's devices to refetch resourceID of topic.
 func (tx *transaction) addEvent(topic realtime.Topic, resourceID uuid.UUID) {
-	tx.events = append(tx.events, realtime.Event{UserID: tx.user.ID, Topic: topic, ID: resourceID})
+	tx.addUserEvent(tx.user.ID, topic, resourceID)
 }
 
 func ignoreNotFound(err error) error {

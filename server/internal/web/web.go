@@ -16,7 +16,7 @@ import (
 const contentSecurityPolicy = "default-src 'self'; base-uri 'none'; frame-ancestors 'none'"
 
 var (
-	//go:embed layout.html pages static
+	//go:embed layout.html landing.html pages static
 	files           embed.FS
 	templatesByName = parsePages()
 )
@@ -25,7 +25,7 @@ func parsePages() map[string]*template.Template {
 	pagePaths, _ := fs.Glob(files, "pages/*.html") // Glob fails only on a malformed pattern.
 	templates := map[string]*template.Template{}
 	for _, pagePath := range pagePaths {
-		templates[path.Base(pagePath)] = template.Must(template.ParseFS(files, "layout.html", pagePath))
+		templates[path.Base(pagePath)] = template.Must(template.ParseFS(files, "layout.html", "landing.html", pagePath))
 	}
 	return templates
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import FileUp from "lucide-react-native/icons/file-up";
+import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import PenLine from "lucide-react-native/icons/pen-line";
 import Scale from "lucide-react-native/icons/scale";
 import { StyleSheet, View } from "react-native";
@@ -53,6 +54,12 @@ const HomeActions = () => {
         />
       </View>
       <View style={layout.tileRow}>
+        <HomeActionTile
+          icon={HeartHandshake}
+          color={colors.rose}
+          title={t("compatibility.title")}
+          onPress={() => navigation.navigate("Compatibility")}
+        />
         <HomeActionTile
           icon={Scale}
           title={t("card.title")}
