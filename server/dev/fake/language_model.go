@@ -33,6 +33,7 @@ type ModelRequest struct {
 	SchemaName   string
 	SystemPrompt string
 	UserContent  string
+	Images       [][]byte
 }
 
 // LanguageModel serves the chat completions protocol with fixed Gulf Arabic answers that quote
@@ -45,7 +46,7 @@ type LanguageModel struct {
 type jsonObject = map[string]any
 
 type completionRequest struct {
-	Messages       [2]struct{ Content string }
+	Messages       [2]struct{ Content messageContent }
 	ResponseFormat struct {
 		JSONSchema struct{ Name string } `json:"json_schema"`
 	} `json:"response_format"`
@@ -79,7 +80,8 @@ func (m *LanguageModel) ServeHTTP(writer http.ResponseWriter, httpRequest *http.
 		http.Error(writer, err.Error(), http.StatusBadRequest)
 		return
 	}
-	request := ModelRequest{SchemaName: body.ResponseFormat.JSONSchema.Name, SystemPrompt: body.Messages[0].Content, UserContent: body.Messages[1].Content}
+	system, user := body.Messages[0].Content, body.Messages[1].Content
+	request := ModelRequest{SchemaName: body.ResponseFormat.JSONSchema.Name, SystemPrompt: system.text, UserContent: user.text, Images: user.images}
 	behavior := m.getBehavior(request)
 	select {
 	case <-httpRequest.Context().Done():

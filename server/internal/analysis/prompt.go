@@ -1,6 +1,7 @@
 package analysis
 
 import (
+	"cmp"
 	"embed"
 	"encoding/json"
 	"errors"
@@ -19,11 +20,14 @@ var (
 	prompts = template.Must(template.ParseFS(files, "prompts/*.tmpl", "prompts/shared/*.tmpl"))
 )
 
-// modelCall selects prompts/<Name>.tmpl and schemas/<Name>.json. Input becomes the user message;
-// a template reads only its enum fields, so user text never enters the system prompt.
+// modelCall selects prompts/<Name>.tmpl and schemas/<Name>.json, or schemas/<SharedSchema>.json
+// when that is set. Input and Images become the user message; a template reads only the enum and
+// number fields of Input, so user text never enters the system prompt.
 type modelCall struct {
 	Name          string
+	SharedSchema  string
 	Input         any
+	Images        [][]byte
 	PreviousError error
 }
 
@@ -31,7 +35,7 @@ func (c modelCall) buildRequest() (llm.Request, error) {
 	var systemPrompt, userContent strings.Builder
 	encoder := json.NewEncoder(&userContent)
 	encoder.SetEscapeHTML(false) // The model must see "<3" to quote it.
-	schema, err := files.ReadFile("schemas/" + c.Name + ".json")
+	schema, err := files.ReadFile("schemas/" + cmp.Or(c.SharedSchema, c.Name) + ".json")
 	err = errors.Join(
 		err,
 		prompts.ExecuteTemplate(&systemPrompt, c.Name+".tmpl", c.Input),
@@ -41,7 +45,7 @@ func (c modelCall) buildRequest() (llm.Request, error) {
 	if err != nil {
 		return llm.Request{}, fmt.Errorf("build prompt %s: %w", c.Name, err)
 	}
-	return llm.Request{SystemPrompt: systemPrompt.String(), UserContent: userContent.String(), SchemaName: c.Name, Schema: schema}, nil
+	return llm.Request{SystemPrompt: systemPrompt.String(), UserContent: userContent.String(), Images: c.Images, SchemaName: c.Name, Schema: schema}, nil
 }
 
 // PromptSource is a quotable message as the model sees it.

@@ -13,14 +13,19 @@ func (h Handler) CreateMessage(ctx context.Context, request contract.CreateMessa
 		RequestID:      request.Body.RequestID,
 		RelationshipID: request.RelationshipID,
 		SessionID:      getOrZero(request.Body.SessionID),
-		Text:           request.Body.Text,
+		Text:           getOrZero(request.Body.Text),
+		ImageIDs:       getOrZero(request.Body.ImageIds),
 		HelpStyle:      model.HelpStyle(request.Body.HelpStyle),
 	})
 	return contract.CreateMessage201JSONResponse(toExchange(exchange)), err
 }
 
 func (h Handler) RegenerateReading(ctx context.Context, request contract.RegenerateReadingRequestObject) (contract.RegenerateReadingResponseObject, error) {
-	exchange, err := h.service.RegenerateReading(ctx, getUserID(ctx), request.MessageID, request.Body.RequestID)
+	exchange, err := h.service.RegenerateReading(ctx, getUserID(ctx), service.RegenerationInput{
+		RequestID:    request.Body.RequestID,
+		MessageID:    request.MessageID,
+		SwapsAuthors: getOrZero(request.Body.SwapsAuthors),
+	})
 	return contract.RegenerateReading201JSONResponse(toExchange(exchange)), err
 }
 
@@ -38,7 +43,7 @@ func toExchange(exchange model.Exchange) contract.Exchange {
 }
 
 func toMessage(message model.Message) contract.Message {
-	return contract.Message{
+	response := contract.Message{
 		ID:          message.ID,
 		SessionID:   message.SessionID,
 		Role:        contract.MessageRole(message.Role),
@@ -50,6 +55,10 @@ func toMessage(message model.Message) contract.Message {
 		SupportRisk: omitZero(contract.SupportRisk(message.SupportRisk)),
 		CreatedAt:   message.CreatedAt,
 	}
+	if len(message.Images) > 0 {
+		response.Images = new(convertAll(message.Images, toImage))
+	}
+	return response
 }
 
 func toReading(reading model.Reading) contract.Reading {

@@ -3,6 +3,7 @@ package llm
 
 import (
 	"context"
+	"encoding/base64"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -26,9 +27,11 @@ var (
 const maxIdleConnectionCount = 64
 
 // Request is one completion. Schema is raw JSON because the output follows its key order.
+// Images are JPEG files that follow UserContent.
 type Request struct {
 	SystemPrompt string
 	UserContent  string
+	Images       [][]byte
 	SchemaName   string
 	Schema       json.RawMessage
 }
@@ -80,13 +83,26 @@ func (c *Client) Complete(ctx context.Context, request Request) (Response, error
 	return Response{Content: choice.Message.Content}, nil
 }
 
+// buildUserMessage uses content parts only with images, since text-only servers can reject them.
+func buildUserMessage(request Request) openai.ChatCompletionMessageParamUnion {
+	if len(request.Images) == 0 {
+		return openai.UserMessage(request.UserContent)
+	}
+	parts := []openai.ChatCompletionContentPartUnionParam{openai.TextContentPart(request.UserContent)}
+	for _, image := range request.Images {
+		dataURL := "data:image/jpeg;base64," + base64.StdEncoding.EncodeToString(image)
+		parts = append(parts, openai.ImageContentPart(openai.ChatCompletionContentPartImageImageURLParam{URL: dataURL}))
+	}
+	return openai.UserMessage(parts)
+}
+
 // buildParameters omits temperature and store unless configured, since some providers reject them.
 func (c *Client) buildParameters(request Request) openai.ChatCompletionNewParams {
 	parameters := openai.ChatCompletionNewParams{
 		Model: c.config.Model,
 		Messages: []openai.ChatCompletionMessageParamUnion{
 			openai.SystemMessage(request.SystemPrompt),
-			openai.UserMessage(request.UserContent),
+			buildUserMessage(request),
 		},
 		ResponseFormat: openai.ChatCompletionNewParamsResponseFormatUnion{
 			OfJSONSchema: &shared.ResponseFormatJSONSchemaParam{

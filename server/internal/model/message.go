@@ -31,6 +31,7 @@ type Message struct {
 	SupportRisk safety.Risk `gorm:"serializer:encrypted"`
 	Reading     *Reading
 	ChatImport  *ChatImport
+	Images      []Image
 	CreatedAt   time.Time
 }
 

@@ -14,7 +14,8 @@ func getMessageSortKey(message model.Message) sortKey {
 }
 
 func (s *Store) newMessageQuery(ctx context.Context, userID uuid.UUID) *gorm.DB {
-	return s.newUserQuery(ctx, userID).Preload("Reading").Preload("ChatImport")
+	orderByIndex := func(query *gorm.DB) *gorm.DB { return query.Order("index") }
+	return s.newUserQuery(ctx, userID).Preload("Reading").Preload("ChatImport").Preload("Images", orderByIndex)
 }
 
 // GetExchange returns a user message and its answer, given the ID of either. AssistantMessage is

@@ -14,8 +14,9 @@ import (
 // GORM's serializer registry is global, so each Store passes its keyring through the context.
 type keyringContextKey struct{}
 
-// encryptedSerializer stores a field tagged `gorm:"serializer:encrypted"` as encrypted JSON.
-// Empty values are encrypted too, and NULL reads as the zero value.
+// encryptedSerializer stores a field tagged `gorm:"serializer:encrypted"` as encrypted JSON, or
+// as its own bytes when it is a []byte. Empty values are encrypted too, and NULL reads as the
+// zero value.
 type encryptedSerializer struct{}
 
 func init() {
@@ -27,6 +28,9 @@ func getKeyring(ctx context.Context) *encryption.Keyring {
 }
 
 func (encryptedSerializer) Value(ctx context.Context, field *schema.Field, _ reflect.Value, fieldValue any) (any, error) {
+	if content, isBinary := fieldValue.([]byte); isBinary {
+		return getKeyring(ctx).Encrypt(content), nil
+	}
 	plaintext, err := json.Marshal(fieldValue)
 	if err != nil {
 		return nil, fmt.Errorf("encode column %s: %w", field.DBName, err)
@@ -43,6 +47,10 @@ func (encryptedSerializer) Scan(ctx context.Context, field *schema.Field, row re
 	plaintext, err := getKeyring(ctx).Decrypt(columnValue.([]byte))
 	if err != nil {
 		return fmt.Errorf("read column %s: %w", field.DBName, err)
+	}
+	if target.Type() == reflect.TypeFor[[]byte]() {
+		target.SetBytes(plaintext)
+		return nil
 	}
 	return json.Unmarshal(plaintext, target.Addr().Interface())
 }

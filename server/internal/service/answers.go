@@ -24,8 +24,14 @@ func (tx *transaction) storeAnswer(ctx context.Context, session model.Session, u
 }
 
 // replaceAnswer stores result under the ID of the exchange's assistant message, and rebuilds the
-// memory without the rejected reading.
+// memory without the rejected reading. It also stores the transcripts that result was read from,
+// whose authors may have been swapped.
 func (tx *transaction) replaceAnswer(ctx context.Context, exchange model.Exchange, result adviceResult) error {
+	for _, image := range exchange.UserMessage.Images {
+		if err := tx.UpdateFields(ctx, &image, "Transcript"); err != nil {
+			return err
+		}
+	}
 	if err := tx.DeleteRow(ctx, &exchange.AssistantMessage); err != nil {
 		return err
 	}
