@@ -50,11 +50,13 @@ const createSendingKey = (relationshipId) => ["createMessage", relationshipId];
 export const useIsSendingMessage = (relationshipId) =>
   useIsMutating({ mutationKey: createSendingKey(relationshipId) }) > 0;
 
+/** `uploadImages` resolves to the imageIds. It runs inside the mutation, so it counts as sending. */
 export const useCreateMessageMutation = (relationshipId) => {
   const queryClient = useQueryClient();
   return useMutation({
     mutationKey: createSendingKey(relationshipId),
-    mutationFn: (input) => createMessage(relationshipId, input),
+    mutationFn: async ({ input, uploadImages }) =>
+      createMessage(relationshipId, { ...input, imageIds: await uploadImages() }),
     onSuccess: ({ userMessage, assistantMessage }) => {
       const { sessionId } = userMessage;
       updateCachedMessages(queryClient, { relationshipId, sessionId }, (items, pageIndex) =>
@@ -71,9 +73,15 @@ export const useCreateMessageMutation = (relationshipId) => {
   });
 };
 
+const createRegenerationKey = (messageId) => ["regenerateReading", messageId];
+
+export const useIsRegeneratingReading = (messageId) =>
+  useIsMutating({ mutationKey: createRegenerationKey(messageId) }) > 0;
+
 export const useRegenerateReadingMutation = (relationshipId, { id: messageId, sessionId }) => {
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: createRegenerationKey(messageId),
     mutationFn: (input) => regenerateReading(messageId, input),
     onSuccess: ({ assistantMessage }) =>
       updateCachedMessages(queryClient, { relationshipId, sessionId }, (items) =>

@@ -5,5 +5,6 @@ export const getChatTitle = ({ source, messageCount }, t) =>
     source: t(`chatImport.sources.${source}`),
   });
 
+/** A session with neither an import nor a title started with screenshots alone. */
 export const getSessionTitle = ({ chatImport, title }, t) =>
-  chatImport ? getChatTitle(chatImport, t) : title;
+  chatImport ? getChatTitle(chatImport, t) : title || t("chat.images.name");

@@ -1,18 +1,33 @@
+import Crown from "lucide-react-native/icons/crown";
 import FileUp from "lucide-react-native/icons/file-up";
+import ImagePlus from "lucide-react-native/icons/image-plus";
 import Plus from "lucide-react-native/icons/plus";
 
+import { useQuotaQuery } from "../../../api/quota";
 import IconButton from "../../../components/IconButton";
 import MenuSheet from "../../../components/MenuSheet";
+import Pill from "../../../components/Pill";
 import { useSheet } from "../../../context/SheetContext";
 import { useStartAnalysis } from "../../../hooks/useStartAnalysis";
 import { useTranslate } from "../../../i18n";
 import { colors } from "../../../theme";
 
-const AttachButton = ({ relationshipId, isDisabled }) => {
+const AttachButton = ({ relationshipId, isDisabled, canPickImages, onPickImages }) => {
   const t = useTranslate();
   const showSheet = useSheet();
   const startAnalysis = useStartAnalysis();
+  const isPlus = useQuotaQuery().data?.isPlus;
   const actions = [
+    {
+      icon: ImagePlus,
+      title: t("chat.images.name"),
+      subtitle: t("chat.images.hint"),
+      trailing: isPlus ? undefined : (
+        <Pill icon={Crown} color={colors.warning} label={t("paywall.plus")} />
+      ),
+      isDisabled: !canPickImages,
+      onPress: onPickImages,
+    },
     {
       icon: FileUp,
       color: colors.positive,

@@ -14,8 +14,11 @@ import { useDraft } from "../../../hooks/useDraft";
 import { useTranslate } from "../../../i18n";
 import { colors, layout, sizes, spacing } from "../../../theme";
 import { countCodePoints, formatLength, isBlank } from "../../../utils/text";
-import { useComposerText } from "../hooks/useComposerText";
+import { MAX_ATTACHMENT_COUNT } from "../attachments";
+import { useAttachments } from "../hooks/useAttachments";
+import { useComposerText } from "../hooks/useComposerDraft";
 import AttachButton from "./AttachButton";
+import AttachmentList from "./AttachmentList";
 import HelpStyleChip from "./HelpStyleChip";
 
 const MAX_TEXT_LENGTH = 4000;
@@ -47,9 +50,13 @@ const Composer = ({ relationshipId, isBlocked, onSend }) => {
   const isOnline = useIsOnline();
   const [text, setText] = useComposerText(relationshipId);
   const [helpStyle, setHelpStyle] = useDraft(`${relationshipId}:helpStyle`, "direct");
+  const { attachments, errorText, isPicking, pickAttachments, removeAttachment } =
+    useAttachments(relationshipId);
   const length = countCodePoints(text);
   const isTooLong = length > MAX_TEXT_LENGTH;
-  const canSend = isOnline && !isBlocked && !isTooLong && !isBlank(text);
+  const isBusy = isBlocked || isPicking;
+  const hasContent = !isBlank(text) || attachments.length > 0;
+  const canSend = isOnline && hasContent && !isBusy && !isTooLong && !errorText;
 
   return (
     <View style={[styles.composer, { paddingBottom: insets.bottom + spacing.sm }]}>
@@ -57,13 +64,24 @@ const Composer = ({ relationshipId, isBlocked, onSend }) => {
         <HelpStyleChip helpStyle={helpStyle} onChange={setHelpStyle} />
         <ComposerStatus length={length} />
       </View>
+      <AttachmentList
+        attachments={attachments}
+        errorText={errorText}
+        isPicking={isPicking}
+        onRemove={removeAttachment}
+      />
       <FieldError text={isTooLong && t("common.tooLong", { maxLength: MAX_TEXT_LENGTH })} />
       <View style={styles.inputRow}>
-        <AttachButton relationshipId={relationshipId} isDisabled={!isOnline} />
+        <AttachButton
+          relationshipId={relationshipId}
+          isDisabled={!isOnline}
+          canPickImages={!isBusy && attachments.length < MAX_ATTACHMENT_COUNT}
+          onPickImages={pickAttachments}
+        />
         <AppTextInput
           multiline
           label={t("chat.inputLabel")}
-          placeholder={t("chat.placeholder")}
+          placeholder={t(attachments.length > 0 ? "chat.images.placeholder" : "chat.placeholder")}
           value={text}
           hasError={isTooLong}
           onChangeText={setText}
@@ -74,7 +92,7 @@ const Composer = ({ relationshipId, isBlocked, onSend }) => {
           icon={ArrowUp}
           label={t("chat.send")}
           isDisabled={!canSend}
-          onPress={() => onSend({ text, helpStyle })}
+          onPress={() => onSend({ text, attachments, helpStyle })}
         />
       </View>
     </View>

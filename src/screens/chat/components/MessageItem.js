@@ -4,6 +4,7 @@ import SupportCard from "../../../components/support/SupportCard";
 import DeleteMessageButton from "./DeleteMessageButton";
 import ImportMessage from "./ImportMessage";
 import ReadingCard from "./ReadingCard";
+import ScreenshotMessage from "./ScreenshotMessage";
 import UserMessage from "./UserMessage";
 
 const MessageItem = ({ message, relationship }) => {
@@ -20,7 +21,8 @@ const MessageItem = ({ message, relationship }) => {
       />
     );
   }
-  return <UserMessage message={message} />;
+  if (message.images) return <ScreenshotMessage message={message} relationship={relationship} />;
+  return <UserMessage text={message.text} />;
 };
 
 export default memo(MessageItem);

@@ -14,7 +14,7 @@ const PendingMessage = ({ message, isSending, onRetry, onEdit }) => {
   const t = useTranslate();
   return (
     <View style={layout.column}>
-      <UserMessage message={message} />
+      <UserMessage text={message.text} images={message.attachments} />
       {isSending ? (
         <ReadingSkeleton />
       ) : (

@@ -1,49 +1,57 @@
 import { useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
-import { useEffect } from "react";
 import { Keyboard } from "react-native";
 
 import { useCreateMessageMutation, useIsSendingMessage } from "../../../api/messages";
+import { useAccount } from "../../../context/AuthContext";
 import { isAccessError, useAnalysisAccess } from "../../../hooks/useAnalysisAccess";
-import { useDraft } from "../../../hooks/useDraft";
-import { useComposerActions } from "./useComposerText";
+import {
+  findAttachmentError,
+  markExpiredUploads,
+  markLostAttachments,
+  uploadAttachments,
+} from "../attachments";
+import { useComposerActions } from "./useComposerDraft";
+import { usePendingMessage } from "./usePendingMessage";
 
-/**
- * A sent message stays stored as `pendingMessage` until the server has it, and Retry reuses its
- * requestId. `messages` is the session's list, in which it appears if only the response was lost.
- */
+/** Sends the composer's content. Retry reuses its requestId and its finished uploads. */
 export const useSendMessage = (relationshipId, sessionId, messages) => {
   const navigation = useNavigation();
+  const { imageContents } = useAccount();
   const { requireConsent, showAnalysisError } = useAnalysisAccess();
   const composer = useComposerActions(relationshipId);
+  const pending = usePendingMessage(relationshipId, messages);
   const createMessage = useCreateMessageMutation(relationshipId);
   const isSending = useIsSendingMessage(relationshipId);
-  const [pendingMessage, setPendingMessage] = useDraft(`${relationshipId}:pendingMessage`);
 
-  const isDelivered =
-    pendingMessage && messages?.some(({ requestId }) => requestId === pendingMessage.requestId);
-  useEffect(() => {
-    if (isDelivered) setPendingMessage(undefined);
-  }, [isDelivered, setPendingMessage]);
+  const uploadImages = (message) =>
+    uploadAttachments(message, {
+      relationshipId,
+      imageContents,
+      onSettled: (attachments) => pending.setMessage({ ...message, attachments }),
+    });
 
-  const returnToComposer = (message) => {
-    composer.prependText(message.text);
-    setPendingMessage(undefined);
+  const handleFailure = (message, { code, details }) => {
+    const error = { code, details };
+    const attachments = markExpiredUploads(message.attachments, error);
+    pending.setMessage({ ...message, attachments, error });
+    if (isAccessError(error) || findAttachmentError(attachments)) pending.returnToComposer();
+    if (isAccessError(error) && navigation.isFocused()) showAnalysisError(error);
   };
 
-  const submitMessage = async ({ error: previousError, ...input }) => {
-    const response = createMessage.mutateAsync(input);
-    setPendingMessage(input);
+  const submitMessage = async ({ error: previousError, ...message }) => {
+    const { attachments, ...input } = message;
+    const response = createMessage.mutateAsync({
+      input,
+      uploadImages: () => uploadImages(message),
+    });
+    pending.setMessage(message);
     try {
-      await response;
-      setPendingMessage(undefined);
+      pending.confirmDelivery((await response).userMessage);
     } catch (error) {
-      if (!isAccessError(error)) {
-        setPendingMessage({ ...input, error: { code: error.code, details: error.details } });
-        return;
-      }
-      returnToComposer(input);
-      if (navigation.isFocused()) showAnalysisError(error);
+      // The session's list can confirm the delivery before the response times out.
+      const current = pending.getMessage();
+      if (current?.requestId === message.requestId) handleFailure(current, error);
     }
   };
 
@@ -52,14 +60,19 @@ export const useSendMessage = (relationshipId, sessionId, messages) => {
     if (!(await requireConsent())) return;
     Keyboard.dismiss();
     submitMessage({ ...content, sessionId, requestId: randomUUID() });
-    composer.clearText();
+    composer.clearContent();
   };
 
+  const retryMessage = () =>
+    findAttachmentError(markLostAttachments(pending.message.attachments, imageContents))
+      ? pending.returnToComposer()
+      : submitMessage(pending.message);
+
   return {
-    pendingMessage: isDelivered ? undefined : pendingMessage,
+    pendingMessage: pending.message,
     isSending: isSending || createMessage.isPending,
     sendMessage,
-    retryMessage: () => submitMessage(pendingMessage),
-    editMessage: () => returnToComposer(pendingMessage),
+    retryMessage,
+    editMessage: pending.returnToComposer,
   };
 };
