@@ -1,4 +1,3 @@
-import Crown from "lucide-react-native/icons/crown";
 import FileUp from "lucide-react-native/icons/file-up";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import Plus from "lucide-react-native/icons/plus";
@@ -6,11 +5,11 @@ import Plus from "lucide-react-native/icons/plus";
 import { useQuotaQuery } from "../../../api/quota";
 import IconButton from "../../../components/IconButton";
 import MenuSheet from "../../../components/MenuSheet";
-import Pill from "../../../components/Pill";
 import { useSheet } from "../../../context/SheetContext";
 import { useStartAnalysis } from "../../../hooks/useStartAnalysis";
 import { useTranslate } from "../../../i18n";
 import { colors } from "../../../theme";
+import PlusPill from "../../export/components/PlusPill";
 
 const AttachButton = ({ relationshipId, isDisabled, canPickImages, onPickImages }) => {
   const t = useTranslate();
@@ -22,9 +21,7 @@ const AttachButton = ({ relationshipId, isDisabled, canPickImages, onPickImages 
       icon: ImagePlus,
       title: t("chat.images.name"),
       subtitle: t("chat.images.hint"),
-      trailing: isPlus ? undefined : (
-        <Pill icon={Crown} color={colors.warning} label={t("paywall.plus")} />
-      ),
+      trailing: isPlus ? undefined : <PlusPill />,
       isDisabled: !canPickImages,
       onPress: onPickImages,
     },
