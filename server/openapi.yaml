@@ -269,6 +269,58 @@ paths:
         "204": { description: No check is stored. }
         default: { $ref: "#/components/responses/Error" }
 
+  # Screenshots
+  /risk-checks:
+    post:
+      operationId: checkTextRisk
+      summary: Ask whether a message's text alone gets a support message, before uploading its images.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/RiskCheckInput" }
+      responses:
+        "200":
+          description: The detector's result. Nothing is stored or charged.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/RiskCheck" }
+        default: { $ref: "#/components/responses/Error" }
+  /relationships/{relationshipId}/images:
+    parameters:
+      - $ref: "#/components/parameters/RelationshipId"
+    post:
+      operationId: createImage
+      summary: Upload and transcribe a JPEG of at most 12 million pixels. Costs one image.
+      description: It is refused when no reply is left for its reading.
+      x-max-body-bytes: 8388608
+      parameters:
+        - $ref: "#/components/parameters/RequestId"
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema: { type: string, format: binary }
+      responses:
+        "201":
+          description: The upload, which is deleted unless a message claims it within 24 hours.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ImageUpload" }
+        default: { $ref: "#/components/responses/Error" }
+  /images/{imageId}:
+    parameters:
+      - { name: imageId, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: getImage
+      responses:
+        "200":
+          description: The image as it was uploaded.
+          content:
+            image/jpeg:
+              schema: { type: string, format: binary }
+        default: { $ref: "#/components/responses/Error" }
+
   # Sessions
   /relationships/{relationshipId}/sessions:
     parameters:
@@ -738,11 +790,13 @@ components:
         - code_expired
         - consent_required
         - content_filtered
+        - image_expired
         - import_expired
         - insufficient_material
         - internal_error
         - invalid_code
         - invalid_email
+        - invalid_image
         - invalid_request
         - invite_code_own
         - invite_code_unknown
@@ -753,6 +807,7 @@ components:
         - link_used
         - mail_unavailable
         - model_failed
+        - no_conversation
         - no_evidence
         - not_found
         - payload_too_large
@@ -932,14 +987,20 @@ components:
     MessageInput:
       type: object
       additionalProperties: false
-      required: [requestId, text, helpStyle]
+      required: [requestId, helpStyle]
       properties:
         requestId: { $ref: "#/components/schemas/IdempotencyKey" }
         sessionId:
           type: string
           format: uuid
           description: The session to continue. When omitted, closed or deleted, a new one starts.
-        text: { type: string, maxLength: 4000 }
+        text: { type: string, maxLength: 4000, description: Required without `imageIds`. }
+        imageIds:
+          type: array
+          description: Uploads of this relationship that no message has claimed, oldest first.
+          maxItems: 3
+          uniqueItems: true
+          items: { type: string, format: uuid }
         helpStyle: { $ref: "#/components/schemas/HelpStyle" }
     RegenerationInput:
       type: object
@@ -947,6 +1008,7 @@ components:
       required: [requestId]
       properties:
         requestId: { $ref: "#/components/schemas/IdempotencyKey" }
+        swapsAuthors: { type: boolean, description: Exchange `me` and `them` in the screenshots. }
     ChatMessage:
       type: object
       required: [author, text]
@@ -991,6 +1053,7 @@ components:
         replyToId: { type: string, format: uuid, description: The user message that this answers. }
         requestId: { $ref: "#/components/schemas/IdempotencyKey" }
         text: { type: string }
+        images: { type: array, items: { $ref: "#/components/schemas/Image" } }
         chatImport: { $ref: "#/components/schemas/ChatImport" }
         reading: { $ref: "#/components/schemas/Reading" }
         supportRisk: { $ref: "#/components/schemas/SupportRisk" }
@@ -1043,6 +1106,31 @@ components:
       required: [items]
       properties:
         items: { type: array, maxItems: 1, items: { $ref: "#/components/schemas/DraftCheck" } }
+
+    # Screenshots
+    RiskCheckInput:
+      type: object
+      additionalProperties: false
+      required: [text]
+      properties:
+        text: { type: string, maxLength: 4000 }
+    RiskCheck:
+      type: object
+      required: [needsSupport]
+      properties:
+        needsSupport: { type: boolean }
+    ImageUpload:
+      type: object
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+    Image:
+      type: object
+      required: [id, width, height]
+      properties:
+        id: { type: string, format: uuid }
+        width: { type: integer }
+        height: { type: integer }
 
     # Sessions
     Session:

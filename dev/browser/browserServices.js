@@ -1,4 +1,5 @@
 import { createEncryptedStorage } from "../../src/services/encryptedStorage";
+import { createImagePicker } from "../../src/services/imagePicker";
 import { browserChatFiles } from "./browserChatFiles";
 import BrowserDatePicker from "./BrowserDatePicker";
 import { browserDeviceLock } from "./browserDeviceLock";
@@ -24,6 +25,7 @@ export const createBrowserServices = (defaultApiUrl) => ({
   deleteTemporaryFiles: async () => {},
   deviceLock: browserDeviceLock,
   encryptedStorage: createEncryptedStorage(secureStorage),
+  imagePicker: createImagePicker(URL.revokeObjectURL),
   links: browserLinks,
   secureStorage,
 });

@@ -33,7 +33,9 @@ export const openAccount = async ({ secureStorage, encryptedStorage }) => {
       isOpen = false;
     },
   };
-  return { token, userId, storage, draftStore: await loadDraftStore(storage) };
+  // Unsent screenshots stay in memory only, and end with the account.
+  const imageContents = new Map();
+  return { token, userId, storage, imageContents, draftStore: await loadDraftStore(storage) };
 };
 
 /** Erases the account from the device. Each step runs even when another fails. */

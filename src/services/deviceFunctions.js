@@ -4,10 +4,11 @@ import { deviceLock } from "./deviceLock";
 import { createEncryptedStorage } from "./encryptedStorage";
 import { fileSharing } from "./fileSharing";
 import { captureImage } from "./imageCapture";
+import { createImagePicker } from "./imagePicker";
 import { links } from "./links";
 import { pdfPrinter } from "./pdfPrinter";
 import { secureStorage } from "./secureStorage";
-import { deleteTemporaryFiles } from "./temporaryFiles";
+import { deleteTemporaryFile, deleteTemporaryFiles } from "./temporaryFiles";
 
 /** The services that need only the phone itself, and no store or push credentials. */
 export const deviceFunctions = {
@@ -18,6 +19,7 @@ export const deviceFunctions = {
   deviceLock,
   encryptedStorage: createEncryptedStorage(secureStorage),
   fileSharing,
+  imagePicker: createImagePicker(deleteTemporaryFile),
   links,
   pdfPrinter,
   secureStorage,

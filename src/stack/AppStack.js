@@ -14,6 +14,7 @@ import FollowUpScreen from "../screens/followUp/FollowUpScreen";
 import MemoryScreen from "../screens/history/MemoryScreen";
 import InviteEntryScreen from "../screens/invite/InviteEntryScreen";
 import InviteScreen from "../screens/invite/InviteScreen";
+import HoroscopeScreen from "../screens/horoscope/HoroscopeScreen";
 import PaywallScreen from "../screens/paywall/PaywallScreen";
 import RelationshipEditorScreen from "../screens/relationship/RelationshipEditorScreen";
 import RelationshipScreen from "../screens/relationship/RelationshipScreen";
@@ -53,6 +54,7 @@ const AppStack = () => (
       getId={({ params }) => params.sessionId}
     />
     <Stack.Screen name="Helplines" component={HelplinesScreen} />
+    <Stack.Screen name="Horoscope" component={HoroscopeScreen} />
     <Stack.Screen name="ImportChat" component={ImportChatScreen} />
     <Stack.Screen name="ImportProgress" component={ImportProgressScreen} />
     <Stack.Screen name="Invite" component={InviteScreen} />

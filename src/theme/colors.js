@@ -31,6 +31,7 @@ export const gradients = {
   shareCard: ["#0F4A5C", "#0D1722", "#33241A"],
   roseScreen: ["#2B1220", colors.background],
   accentScreen: ["#08222E", colors.background],
+  violetScreen: ["#1F1640", colors.background],
   amberScreen: ["#2B1E0F", colors.background],
 };
 

@@ -20,6 +20,7 @@ export const createTestServices = (overrides) => ({
   deleteTemporaryFiles: jest.fn(),
   encryptedStorage: createMemoryStorage(),
   fileSharing: { shareFile: jest.fn(), deleteExpiredFiles: jest.fn() },
+  imagePicker: { pickImages: jest.fn() },
   links: {
     onReceive: () => () => {},
     openUrl: jest.fn(async () => {}),

@@ -33,6 +33,9 @@ var (
 
 		"report_overview": buildReportOverview,
 		"report_section":  buildReportSection,
+
+		"screenshot_reading": buildScreenshotReading,
+		"transcript":         buildTranscript,
 	}
 )
 
@@ -41,6 +44,7 @@ type promptInput struct {
 	analysis.AdviceOptions
 	Draft   string
 	Events  []analysis.MemoryEvent
+	Images  [][]byte
 	Periods []model.ChatSummary
 	Sources []analysis.PromptSource
 	Topic   model.ReportTopic
@@ -62,7 +66,7 @@ func buildContent(request ModelRequest, mode ModelMode) (string, error) {
 	if !found {
 		return "", fmt.Errorf("no responder for schema %q", request.SchemaName)
 	}
-	var input promptInput
+	input := promptInput{Images: request.Images}
 	if err := json.Unmarshal([]byte(request.UserContent), &input); err != nil {
 		return "", err
 	}

@@ -14,6 +14,7 @@ type relationshipHistory struct {
 type historyEvent struct {
 	daysAgo            int
 	importMessageCount int
+	hasScreenshot      bool
 	text               string
 	helpStyle          model.HelpStyle
 	outcomeNote        string
@@ -31,6 +32,7 @@ var relationshipHistories = []relationshipHistory{
 			{daysAgo: 30, importMessageCount: 480},
 			{daysAgo: 18, text: "ما ردّت عليّ يومين", helpStyle: model.HelpStyleWhatToDo, outcomeNote: "اتصلت عليها وطلعت مشغولة مع أمها"},
 			{daysAgo: 9, importMessageCount: 1284},
+			{daysAgo: 6, hasScreenshot: true, text: "وش تقصد بآخر رد؟", helpStyle: model.HelpStyleDirect, outcomeNote: "حددت يوم وطلعنا"},
 			{daysAgo: 2, text: "اعتذرت عن عزيمتها، وردّت: عادي تعودت، سوّي اللي يريحك", helpStyle: model.HelpStyleDirect},
 			{daysAgo: 2, isReport: true},
 		},

@@ -39,6 +39,9 @@ func CreateAccounts(ctx context.Context, server *devserver.Server) error {
 	if err != nil || relationshipCount > 0 || !plus.User.ConsentAnalysis {
 		return err
 	}
+	if _, err := server.Service.UpdateUser(ctx, plus.User.ID, service.UserUpdate{BirthDate: new("1995-10-01")}); err != nil {
+		return err
+	}
 	seeder := seeder{Server: server, userID: plus.User.ID}
 	for _, history := range relationshipHistories {
 		if err := seeder.createRelationship(ctx, history); err != nil {
@@ -78,9 +81,15 @@ func (s seeder) createEvent(ctx context.Context, relationshipID uuid.UUID, event
 		_, err := s.Service.CreateImport(ctx, s.userID, service.ImportInput{RequestID: uuid.New(), RelationshipID: relationshipID, Archive: archive})
 		return err
 	}
-	exchange, err := s.Service.CreateMessage(ctx, s.userID, service.MessageInput{
-		RequestID: uuid.New(), RelationshipID: relationshipID, Text: event.text, HelpStyle: event.helpStyle,
-	})
+	input := service.MessageInput{RequestID: uuid.New(), RelationshipID: relationshipID, Text: event.text, HelpStyle: event.helpStyle}
+	if event.hasScreenshot {
+		imageID, err := s.Service.CreateImage(ctx, s.userID, service.ImageInput{RequestID: uuid.New(), RelationshipID: relationshipID, Content: fake.Screenshot})
+		if err != nil {
+			return err
+		}
+		input.ImageIDs = []uuid.UUID{imageID}
+	}
+	exchange, err := s.Service.CreateMessage(ctx, s.userID, input)
 	if err == nil && event.outcomeNote != "" {
 		_, err = s.Service.SetOutcome(ctx, s.userID, exchange.UserMessage.SessionID, event.outcomeNote)
 	}

@@ -44,9 +44,14 @@ func (a *Analyzer) ReadChat(ctx context.Context, options AdviceOptions, digest C
 		Periods:       periods,
 		Sources:       toPromptSources(sources),
 	}
-	return generateAdvice(ctx, a, modelCall{Name: "chat_reading", Input: input}, func(response chatReadingResponse) (Advice, error) {
+	return a.generateChatAdvice(ctx, modelCall{Name: "chat_reading", Input: input}, options.HelpStyle, sources)
+}
+
+// generateChatAdvice runs a call whose response has both a reading and indicators.
+func (a *Analyzer) generateChatAdvice(ctx context.Context, call modelCall, helpStyle model.HelpStyle, sources []evidence.Source) (Result[Advice], error) {
+	return generateAdvice(ctx, a, call, func(response chatReadingResponse) (Advice, error) {
 		var parser fieldParser
-		reading := parser.parseReading(response.readingResponse, options.HelpStyle, sources)
+		reading := parser.parseReading(response.readingResponse, helpStyle, sources)
 		indicators := parser.parseIndicators(response.indicatorsResponse)
 		return Advice{Reading: reading, Indicators: &indicators}, parser.getError()
 	})

@@ -55,7 +55,7 @@ func (s *Service) GetJobConcurrency() map[model.JobKind]int {
 // RunSweep deletes expired rows and enqueues every job that is due or whose worker died.
 func (s *Service) RunSweep(ctx context.Context) error {
 	now := s.getTime()
-	if err := errors.Join(s.store.DeleteExpiredRows(ctx, now), s.store.DeleteExpiredTranscripts(ctx, now)); err != nil {
+	if err := errors.Join(s.store.DeleteExpiredRows(ctx, now), s.store.DeleteExpiredTranscripts(ctx, now), s.store.DeleteExpiredImages(ctx, now)); err != nil {
 		return err
 	}
 	for kind := range s.getJobDefinitions() {

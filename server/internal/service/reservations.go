@@ -55,9 +55,7 @@ func (tx *transaction) reserveQuota(ctx context.Context, request analysisRequest
 		return reservation, err
 	}
 	if remaining := computeRemaining(tx.user, usage, uncharged, tx.now); *remaining.GetCounters()[request.kind] == 0 {
-		return reservation, errQuotaExceeded.
-			WithMessage("daily quota of %s is exhausted", request.kind).
-			WithDetails(map[string]any{"quotaKind": request.kind, "resetsAt": usage.ResetsAt})
+		return reservation, newQuotaError(request.kind, usage.ResetsAt)
 	}
 	recentlyEnded := slices.DeleteFunc(uncharged, func(other model.QuotaReservation) bool {
 		return other.IsRunning(tx.now) || !other.CreatedAt.After(windowStart)
@@ -69,6 +67,12 @@ func (tx *transaction) reserveQuota(ctx context.Context, request analysisRequest
 	reservation = tx.newReservation(request, model.ReservationReserved)
 	reservation.UsageDate, reservation.ExpiresAt = usage.Date, tx.now.Add(lifetime)
 	return reservation, tx.CreateRow(ctx, &reservation)
+}
+
+func newQuotaError(kind model.QuotaKind, resetsAt time.Time) error {
+	return errQuotaExceeded.
+		WithMessage("daily quota of %s is exhausted", kind).
+		WithDetails(map[string]any{"quotaKind": kind, "resetsAt": resetsAt})
 }
 
 func (tx *transaction) newReservation(request analysisRequest, status model.ReservationStatus) model.QuotaReservation {

@@ -12,6 +12,7 @@ export { default as errors } from "./errors.json";
 export { default as followUp } from "./followUp.json";
 export { default as history } from "./history.json";
 export { default as home } from "./home.json";
+export { default as horoscope } from "./horoscope.json";
 export { default as indicators } from "./indicators.json";
 export { default as invite } from "./invite.json";
 export { default as memory } from "./memory.json";

@@ -1,18 +1,30 @@
 import FileUp from "lucide-react-native/icons/file-up";
+import ImagePlus from "lucide-react-native/icons/image-plus";
 import Plus from "lucide-react-native/icons/plus";
 
+import { useQuotaQuery } from "../../../api/quota";
 import IconButton from "../../../components/IconButton";
 import MenuSheet from "../../../components/MenuSheet";
 import { useSheet } from "../../../context/SheetContext";
 import { useStartAnalysis } from "../../../hooks/useStartAnalysis";
 import { useTranslate } from "../../../i18n";
 import { colors } from "../../../theme";
+import PlusPill from "../../export/components/PlusPill";
 
-const AttachButton = ({ relationshipId, isDisabled }) => {
+const AttachButton = ({ relationshipId, isDisabled, canPickImages, onPickImages }) => {
   const t = useTranslate();
   const showSheet = useSheet();
   const startAnalysis = useStartAnalysis();
+  const isPlus = useQuotaQuery().data?.isPlus;
   const actions = [
+    {
+      icon: ImagePlus,
+      title: t("chat.images.name"),
+      subtitle: t("chat.images.hint"),
+      trailing: isPlus ? undefined : <PlusPill />,
+      isDisabled: !canPickImages,
+      onPress: onPickImages,
+    },
     {
       icon: FileUp,
       color: colors.positive,

@@ -3,13 +3,13 @@ import { getChatTitle } from "../../../utils/sessions";
 import { renderQuotes, renderText } from "./fragments";
 import { html } from "./html";
 
-const renderUserMessage = ({ text, imageIds = [], chatImport, createdAt }, t) =>
+const renderUserMessage = ({ text, images = [], chatImport, createdAt }, t) =>
   html`<section class="panel tinted">
     <p class="caption">
       ${t("common.me")} · ${formatFullDate(createdAt)} · ${formatTime(createdAt)}
     </p>
     ${chatImport && renderText(getChatTitle(chatImport, t))}
-    ${imageIds.length > 0 && renderText(t("pdfExport.images", { count: imageIds.length }))}
+    ${images.length > 0 && renderText(t("pdfExport.images", { count: images.length }))}
     ${text && renderText(text)}
   </section>`;
 

@@ -7,7 +7,7 @@ import { buildConversationDocument } from "./conversationDocument";
 const { createdAt } = exchange.userMessage;
 
 test.each([
-  ["images and no text", { imageIds: ["image-1", "image-2"] }, "صورتين من المحادثة"],
+  ["images and no text", { images: [{ id: "image-1" }, { id: "image-2" }] }, "صورتين من المحادثة"],
   ["an import", { chatImport: { source: "whatsapp", messageCount: 120 } }, "120 رسالة من واتساب"],
   ["a support risk", { supportRisk: "violence" }, "من حقك الأمان"],
 ])("describes a message that has %s", (_title, message, expected) => {

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import FileUp from "lucide-react-native/icons/file-up";
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
+import MoonStar from "lucide-react-native/icons/moon-star";
 import PenLine from "lucide-react-native/icons/pen-line";
 import Scale from "lucide-react-native/icons/scale";
 import { StyleSheet, View } from "react-native";
@@ -64,6 +65,12 @@ const HomeActions = () => {
           icon={Scale}
           title={t("card.title")}
           onPress={() => navigation.navigate("RelationshipCard")}
+        />
+        <HomeActionTile
+          icon={MoonStar}
+          color={colors.violet}
+          title={t("horoscope.title")}
+          onPress={() => navigation.navigate("Horoscope")}
         />
       </View>
     </>
