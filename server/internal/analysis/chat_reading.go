@@ -49,11 +49,10 @@ func (a *Analyzer) ReadChat(ctx context.Context, options AdviceOptions, digest C
 
 // generateChatAdvice runs a call whose response has both a reading and indicators.
 func (a *Analyzer) generateChatAdvice(ctx context.Context, call modelCall, helpStyle model.HelpStyle, sources []evidence.Source) (Result[Advice], error) {
-	return generateAdvice(ctx, a, call, func(response chatReadingResponse) (Advice, error) {
-		var parser fieldParser
+	return generateAdvice(ctx, a, call, func(parser *fieldParser, response chatReadingResponse) Advice {
 		reading := parser.parseReading(response.readingResponse, helpStyle, sources)
 		indicators := parser.parseIndicators(response.indicatorsResponse)
-		return Advice{Reading: reading, Indicators: &indicators}, parser.getError()
+		return Advice{Reading: reading, Indicators: &indicators}
 	})
 }
 

@@ -1,7 +1,6 @@
 package analysis
 
 import (
-	"cmp"
 	"context"
 	"slices"
 
@@ -105,18 +104,12 @@ func separateQuotes(summaries []model.ChatSummary) (periods []model.ChatSummary,
 // generateSummary records the risk flag without acting on it; the final reading decides.
 func (a *Analyzer) generateSummary(ctx context.Context, input summaryInput, sources []evidence.Source) (model.ChatSummary, error) {
 	input.Sources = toPromptSources(sources)
-	return generate(ctx, a, modelCall{Name: "chat_summary", Input: input}, func(content string) (model.ChatSummary, error) {
-		response, err := decodeResponse[summaryResponse](content)
-		if err = cmp.Or(err, response.validate()); err != nil {
-			return model.ChatSummary{}, err
-		}
-		var parser fieldParser
-		summary := model.ChatSummary{
+	return generateValue(ctx, a, modelCall{Name: "chat_summary", Input: input}, func(parser *fieldParser, response summaryResponse) model.ChatSummary {
+		return model.ChatSummary{
 			Text:       parser.parseText("summary", response.Summary, maxParagraphLength),
-			Risk:       response.Risk,
+			Risk:       parser.parseRisk(response.Risk),
 			Indicators: parser.parseIndicators(response.indicatorsResponse),
 			Evidence:   parser.parseOptionalEvidence(response.Evidence, sources),
 		}
-		return summary, parser.getError()
 	})
 }

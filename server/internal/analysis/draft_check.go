@@ -19,8 +19,7 @@ type draftCheckInput struct {
 // CheckDraft predicts how draft will be received and rewrites it twice.
 func (a *Analyzer) CheckDraft(ctx context.Context, profile Profile, draft string) (Result[model.DraftAdvice], error) {
 	call := modelCall{Name: "draft_check", Input: draftCheckInput{Profile: profile, Draft: draft}}
-	return generateAdvice(ctx, a, call, func(response model.DraftAdvice) (model.DraftAdvice, error) {
-		var parser fieldParser
+	return generateAdvice(ctx, a, call, func(parser *fieldParser, response model.DraftAdvice) model.DraftAdvice {
 		advice := model.DraftAdvice{
 			ReceptionTone: response.ReceptionTone,
 			Reception:     parser.parseText("reception", response.Reception, maxReceptionLength),
@@ -33,6 +32,6 @@ func (a *Analyzer) CheckDraft(ctx context.Context, profile Profile, draft string
 		if advice.Calmer == advice.Warmer {
 			parser.addFault("calmer and warmer are identical")
 		}
-		return advice, parser.getError()
+		return advice
 	})
 }

@@ -28,13 +28,7 @@ func (a *Analyzer) UpdateMemory(ctx context.Context, profile Profile, entries []
 	for _, entry := range entries {
 		input.Events = append(input.Events, MemoryEvent{Date: entry.CreatedAt.Format(time.DateOnly), MemoryContent: entry.Content})
 	}
-	return generate(ctx, a, modelCall{Name: "memory", Input: input}, func(content string) (string, error) {
-		response, err := decodeResponse[memoryResponse](content)
-		if err != nil {
-			return "", err
-		}
-		var parser fieldParser
-		summary := parser.parseText("memory", model.TruncateText(response.Memory, model.MaxMemoryLength), model.MaxMemoryLength)
-		return summary, parser.getError()
+	return generateValue(ctx, a, modelCall{Name: "memory", Input: input}, func(parser *fieldParser, response memoryResponse) string {
+		return parser.parseText("memory", model.TruncateText(response.Memory, model.MaxMemoryLength), model.MaxMemoryLength)
 	})
 }

@@ -61,9 +61,7 @@ func (p *fieldParser) parseReading(response readingResponse, helpStyle model.Hel
 // ReadSituation reads what the user submitted in one session. The last of sources is the newest.
 func (a *Analyzer) ReadSituation(ctx context.Context, options AdviceOptions, sources []evidence.Source) (Result[Advice], error) {
 	call := modelCall{Name: "reading", Input: readingInput{AdviceOptions: options, Sources: toPromptSources(sources)}}
-	return generateAdvice(ctx, a, call, func(response readingResponse) (Advice, error) {
-		var parser fieldParser
-		reading := parser.parseReading(response, options.HelpStyle, sources)
-		return Advice{Reading: reading}, parser.getError()
+	return generateAdvice(ctx, a, call, func(parser *fieldParser, response readingResponse) Advice {
+		return Advice{Reading: parser.parseReading(response, options.HelpStyle, sources)}
 	})
 }

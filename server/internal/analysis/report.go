@@ -85,20 +85,18 @@ func (r *Report) addFindings(findings []verifiedFinding) {
 
 func (a *Analyzer) writeReportSection(ctx context.Context, input reportInput, topic model.ReportTopic) (Result[[]verifiedFinding], error) {
 	input.Topic, input.Sources = topic, toPromptSources(input.sources)
-	return generateAdvice(ctx, a, modelCall{Name: "report_section", Input: input}, func(response reportSectionResponse) ([]verifiedFinding, error) {
-		var parser fieldParser
+	return generateAdvice(ctx, a, modelCall{Name: "report_section", Input: input}, func(parser *fieldParser, response reportSectionResponse) []verifiedFinding {
 		findings := parser.parseFindings(response.Findings, topic, input.reportHistory)
-		return findings, parser.getError()
+		return findings
 	})
 }
 
 func (a *Analyzer) writeReportOverview(ctx context.Context, input reportInput, report Report) (Result[Report], error) {
-	return generateAdvice(ctx, a, modelCall{Name: "report_overview", Input: input}, func(response reportOverviewResponse) (Report, error) {
-		var parser fieldParser
+	return generateAdvice(ctx, a, modelCall{Name: "report_overview", Input: input}, func(parser *fieldParser, response reportOverviewResponse) Report {
 		report.Content.Headline = parser.parseProse("headline", response.Headline, maxReportTitleLength)
 		report.Content.Summary = parser.parseProse("summary", response.Summary, maxParagraphLength)
 		report.Content.FirstWeek = parser.parsePlanSteps("firstWeek", response.FirstWeek)
 		report.Content.SecondWeek = parser.parsePlanSteps("secondWeek", response.SecondWeek)
-		return report, parser.getError()
+		return report
 	})
 }

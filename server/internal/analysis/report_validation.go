@@ -40,7 +40,7 @@ func (p *fieldParser) parsePlanSteps(fieldName string, values []string) (steps [
 // rest on dates and scores. Only the communication section must have a finding.
 func (p *fieldParser) parseFindings(responses []findingResponse, topic model.ReportTopic, history reportHistory) (findings []verifiedFinding) {
 	for _, response := range responses {
-		quotes := history.verifyQuotes(response.Evidence)
+		quotes := p.parseReportQuotes(response.Evidence, history)
 		if len(quotes) == 0 && topic != model.ReportChange {
 			continue
 		}
@@ -56,19 +56,20 @@ func (p *fieldParser) parseFindings(responses []findingResponse, topic model.Rep
 	return findings[:min(len(findings), maxFindingCountPerTopic)]
 }
 
-// verifyQuotes checks each candidate against the one source that it names, which identifies the
+// parseReportQuotes checks each candidate against the one source that it names, which identifies the
 // message that the quote is deleted with.
-func (h *reportHistory) verifyQuotes(candidates []evidence.Candidate) (quotes []model.ReportQuote) {
+func (p *fieldParser) parseReportQuotes(candidates []evidence.Candidate, history reportHistory) (quotes []model.ReportQuote) {
 	for _, candidate := range candidates {
 		index := candidate.SourceID
-		if index < 0 || index >= len(h.sources) {
+		if index < 0 || index >= len(history.sources) {
 			continue
 		}
-		for _, verified := range evidence.Verify([]evidence.Candidate{candidate}, h.sources[index:index+1]) {
+		for _, verified := range evidence.Verify([]evidence.Candidate{candidate}, history.sources[index:index+1]) {
 			if !slices.ContainsFunc(quotes, func(other model.ReportQuote) bool { return other.Evidence.Quote == verified.Quote }) {
-				quotes = append(quotes, model.ReportQuote{MessageID: h.sourceMessageIDs[index], Evidence: verified})
+				quotes = append(quotes, model.ReportQuote{MessageID: history.sourceMessageIDs[index], Evidence: verified})
 			}
 		}
 	}
+	p.countQuotes(len(candidates), len(quotes))
 	return quotes[:min(len(quotes), maxQuoteCountPerFinding)]
 }

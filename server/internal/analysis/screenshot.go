@@ -24,8 +24,7 @@ type screenshotReadingInput struct {
 // bottom. There are none when it shows no conversation.
 func (a *Analyzer) TranscribeScreenshot(ctx context.Context, tiles [][]byte) (Result[[]model.ChatMessage], error) {
 	call := modelCall{Name: "transcript", Input: transcriptInput{TileCount: len(tiles)}, Images: tiles}
-	return generateAdvice(ctx, a, call, func(response transcriptResponse) (messages []model.ChatMessage, err error) {
-		var parser fieldParser
+	return generateAdvice(ctx, a, call, func(parser *fieldParser, response transcriptResponse) (messages []model.ChatMessage) {
 		if response.Messages == nil {
 			parser.addFault("messages is missing")
 		}
@@ -37,7 +36,7 @@ func (a *Analyzer) TranscribeScreenshot(ctx context.Context, tiles [][]byte) (Re
 				messages = append(messages, model.ChatMessage{Author: message.Author, Text: text})
 			}
 		}
-		return messages, parser.getError()
+		return messages
 	})
 }
 

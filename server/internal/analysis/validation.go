@@ -1,12 +1,14 @@
 package analysis
 
 import (
+	"encoding/json"
 	"errors"
 	"fmt"
 	"unicode/utf8"
 
 	"lammah/internal/evidence"
 	"lammah/internal/model"
+	"lammah/internal/safety"
 )
 
 const (
@@ -18,7 +20,9 @@ const (
 
 // fieldParser cleans the fields of one response and collects their faults.
 type fieldParser struct {
-	faults []error
+	faults             []error
+	quoteCount         int
+	verifiedQuoteCount int
 }
 
 func (p *fieldParser) addFault(format string, arguments ...any) {
@@ -27,6 +31,28 @@ func (p *fieldParser) addFault(format string, arguments ...any) {
 
 func (p *fieldParser) getError() error {
 	return errors.Join(p.faults...)
+}
+
+// decodeContent drops the decoder's message, which can quote the content.
+func (p *fieldParser) decodeContent(content string, response any) (isDecoded bool) {
+	if json.Unmarshal([]byte(content), response) != nil {
+		p.addFault("content is not a JSON object of the schema")
+		return false
+	}
+	return true
+}
+
+func (p *fieldParser) parseRisk(risk safety.Risk) safety.Risk {
+	if risk != safety.RiskNone && risk != safety.RiskSelfHarm && risk != safety.RiskViolence {
+		p.addFault("risk is not none, self_harm or violence")
+		return safety.RiskNone
+	}
+	return risk
+}
+
+func (p *fieldParser) countQuotes(quoteCount, verifiedQuoteCount int) {
+	p.quoteCount += quoteCount
+	p.verifiedQuoteCount += verifiedQuoteCount
 }
 
 func (p *fieldParser) parseOptionalText(fieldName, value string, maxLength int) string {
@@ -65,6 +91,7 @@ func (p *fieldParser) parseSignals(fieldName string, values []string) []string {
 
 func (p *fieldParser) parseOptionalEvidence(candidates []evidence.Candidate, sources []evidence.Source) []model.Evidence {
 	quotes := evidence.Verify(candidates, sources)
+	p.countQuotes(len(candidates), len(quotes))
 	return quotes[:min(len(quotes), maxQuoteCount)]
 }
 

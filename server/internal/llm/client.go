@@ -36,9 +36,11 @@ type Request struct {
 	Schema       json.RawMessage
 }
 
-// Response is a finished completion.
+// Response is a completion. One that was refused or truncated has only its token counts.
 type Response struct {
-	Content string
+	Content          string
+	InputTokenCount  int
+	OutputTokenCount int
 }
 
 // Client sends completions to the configured endpoint only.
@@ -73,14 +75,16 @@ func (c *Client) Complete(ctx context.Context, request Request) (Response, error
 	if completion == nil || len(completion.Choices) == 0 {
 		return Response{}, fmt.Errorf("%w: choices is empty", ErrIncomplete)
 	}
+	response := Response{InputTokenCount: int(completion.Usage.PromptTokens), OutputTokenCount: int(completion.Usage.CompletionTokens)}
 	choice := completion.Choices[0]
 	switch {
 	case choice.FinishReason == "content_filter" || choice.Message.Refusal != "":
-		return Response{}, ErrContentFiltered
+		return response, ErrContentFiltered
 	case choice.FinishReason != "stop" || strings.TrimSpace(choice.Message.Content) == "":
-		return Response{}, fmt.Errorf("%w: finish_reason %.20q", ErrIncomplete, choice.FinishReason)
+		return response, fmt.Errorf("%w: finish_reason %.20q", ErrIncomplete, choice.FinishReason)
 	}
-	return Response{Content: choice.Message.Content}, nil
+	response.Content = choice.Message.Content
+	return response, nil
 }
 
 // buildUserMessage uses content parts only with images, since text-only servers can reject them.

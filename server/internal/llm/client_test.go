@@ -124,3 +124,11 @@ func TestCompleteIgnoresOpenAIEnvironmentVariables(t *testing.T) {
 	require.NoError(t, provider.complete(t))
 	require.Empty(t, provider.lastHeader.Get("Authorization"))
 }
+
+func TestCompleteReportsTheTokensOfATruncatedResponse(t *testing.T) {
+	provider := startProvider(t, 200, `{"choices":[{"finish_reason":"length"}],"usage":{"prompt_tokens":7,"completion_tokens":100}}`)
+
+	actual, _ := llm.NewClient(provider.config).Complete(t.Context(), request)
+
+	require.Equal(t, llm.Response{InputTokenCount: 7, OutputTokenCount: 100}, actual)
+}
