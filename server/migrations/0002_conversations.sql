@@ -55,7 +55,8 @@ CREATE TABLE readings (
     created_at      timestamptz NOT NULL
 );
 
--- The material of a relationship's memory: a reading, or an outcome note when message_id is null.
+-- The material of a relationship's memory: a user message with its reading, or an outcome note when
+-- message_id is null.
 CREATE TABLE memory_entries (
     id              uuid PRIMARY KEY,
     relationship_id uuid NOT NULL REFERENCES relationships ON DELETE CASCADE,

@@ -151,3 +151,15 @@ func TestAReplacedOutcomeLeavesTheMemory(t *testing.T) {
 
 	require.NotContains(t, relationship.GetMemory(), privateMarker)
 }
+
+func TestRegenerateDoesNotRestoreErasedMemory(t *testing.T) {
+	server := harness.StartServer(t)
+	relationship := server.CreateFreeUser().CreateRelationship()
+	answer := relationship.CreateAnswer(nil)
+	relationship.Send("DELETE", relationship.Path+"/memory", nil).RequireSuccess()
+
+	regenerateReading(relationship.Client, answer.ID).RequireSuccess()
+	server.RunJobs()
+
+	require.Empty(t, relationship.GetMemory())
+}

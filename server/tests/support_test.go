@@ -65,3 +65,13 @@ func TestTheCountryFollowsTheTimeZoneUntilItIsChosen(t *testing.T) {
 	client.UpdateUser(harness.Object{"country": "QA"})
 	require.EqualValues(t, "QA", client.UpdateUser(harness.Object{"timeZone": "Europe/London"}).Country)
 }
+
+func TestRegenerateDoesNotRestoreAFollowUpThatSupportCancelled(t *testing.T) {
+	relationship := harness.StartServer(t).CreateFreeUser().CreateRelationship()
+	answer := relationship.CreateAnswer(nil)
+	relationship.CreateAnswer(harness.Object{"sessionId": answer.SessionID, "text": selfHarmText})
+
+	regenerateReading(relationship.Client, answer.ID).RequireSuccess()
+
+	require.Empty(t, listFollowUps(relationship.Client).Items)
+}

@@ -2,6 +2,7 @@ package repository
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -65,4 +66,11 @@ func (s *Store) ListSessionReadings(ctx context.Context, session model.Session) 
 // CountMessages returns how many messages the session has.
 func (s *Store) CountMessages(ctx context.Context, session model.Session) (int, error) {
 	return countRows[model.Message](s.newQuery(ctx).Where("session_id = ?", session.ID))
+}
+
+// CountSupportMessages counts the support messages after since in the relationship of session.
+func (s *Store) CountSupportMessages(ctx context.Context, session model.Session, since time.Time) (int, error) {
+	return countRows[model.Message](s.newQuery(ctx).
+		Where("session_id IN (SELECT id FROM sessions WHERE relationship_id = ?) AND created_at > ?", session.RelationshipID, since).
+		Where("role = 'assistant' AND NOT EXISTS (SELECT FROM readings WHERE message_id = messages.id)"))
 }

@@ -20,12 +20,19 @@ func (tx *transaction) storeAnswer(ctx context.Context, session model.Session, u
 		// Sharing the time keeps the pair adjacent in the session, however long the analysis took.
 		CreatedAt: userMessage.CreatedAt,
 	}
-	return answer.ID, tx.insertAnswer(ctx, session, model.Exchange{UserMessage: userMessage, AssistantMessage: answer}, result)
+	err := tx.insertAnswer(ctx, session, model.Exchange{UserMessage: userMessage, AssistantMessage: answer}, result)
+	if err != nil || result.NeedsSupport() {
+		return answer.ID, err
+	}
+	return answer.ID, tx.addMemoryEntry(ctx, session, &userMessage.ID, newMemoryContent(userMessage, result))
 }
 
-// replaceAnswer stores result under the ID of the exchange's assistant message, and rebuilds the
-// memory without the rejected reading. It also stores the transcripts that result was read from,
-// whose authors may have been swapped.
+func newMemoryContent(userMessage model.Message, result adviceResult) model.MemoryContent {
+	return model.MemoryContent{UserText: userMessage.Text, Situation: result.Value.Reading.Situation, NextStep: result.Value.Reading.NextStep}
+}
+
+// replaceAnswer stores result under the ID of the exchange's assistant message. It also stores the
+// transcripts that result was read from, whose authors may have been swapped.
 func (tx *transaction) replaceAnswer(ctx context.Context, exchange model.Exchange, result adviceResult) error {
 	for _, image := range exchange.UserMessage.Images {
 		if err := tx.UpdateFields(ctx, &image, "Transcript"); err != nil {
@@ -42,14 +49,17 @@ func (tx *transaction) replaceAnswer(ctx context.Context, exchange model.Exchang
 	if err := tx.recomputeFollowUp(ctx, &session); err != nil {
 		return err
 	}
-	if err := tx.rebuildMemory(ctx, session.RelationshipID); err != nil {
+	if err := tx.insertAnswer(ctx, session, exchange, result); err != nil || result.NeedsSupport() {
 		return err
 	}
-	return tx.insertAnswer(ctx, session, exchange, result)
+	if err := tx.ReplaceMemoryEntry(ctx, exchange.UserMessage.ID, newMemoryContent(exchange.UserMessage, result)); err != nil {
+		return err
+	}
+	return tx.addJob(ctx, jobMemory, session.RelationshipID, tx.now)
 }
 
 // insertAnswer stores a support message, which cancels the pending follow-up, or a reading with
-// its snapshot, follow-up and memory entry.
+// its snapshot and follow-up.
 func (tx *transaction) insertAnswer(ctx context.Context, session model.Session, exchange model.Exchange, result adviceResult) error {
 	answer := exchange.AssistantMessage
 	answer.SupportRisk = result.SupportRisk
@@ -70,11 +80,14 @@ func (tx *transaction) insertAnswer(ctx context.Context, session model.Session, 
 			return err
 		}
 	}
-	if reading.NextStep != "" && session.Status != model.SessionClosed {
-		if err := tx.scheduleFollowUp(ctx, &session, tx.now); err != nil {
+	if reading.NextStep == "" || session.Status == model.SessionClosed {
+		return nil
+	}
+	// A regenerated reading or a slow import must not restore a follow-up that support cancelled.
+	if answer.CreatedAt.Before(tx.now) {
+		if supportCount, err := tx.CountSupportMessages(ctx, session, answer.CreatedAt); err != nil || supportCount > 0 {
 			return err
 		}
 	}
-	content := model.MemoryContent{UserText: exchange.UserMessage.Text, Situation: reading.Situation, NextStep: reading.NextStep}
-	return tx.addMemoryEntry(ctx, session, &answer.ID, content)
+	return tx.scheduleFollowUp(ctx, &session, tx.now)
 }

@@ -142,6 +142,11 @@ func (s *Service) RegenerateReading(ctx context.Context, userID uuid.UUID, input
 			})
 		},
 		storeResult: func(ctx context.Context, tx *transaction, result adviceResult) (uuid.UUID, error) {
+			if input.SwapsAuthors {
+				if err := tx.rebuildMemory(ctx, relationship.ID); err != nil {
+					return uuid.Nil, err
+				}
+			}
 			return exchange.AssistantMessage.ID, tx.replaceAnswer(ctx, exchange, result)
 		},
 	})
@@ -160,7 +165,7 @@ func (s *Service) readMessage(ctx context.Context, analyzer *analysis.Analyzer, 
 		if err != nil {
 			return adviceResult{}, err
 		}
-		return analyzer.ReadChat(ctx, options, analysis.ChatDigest{Card: message.ChatImport.Card, Summaries: summaries})
+		return analyzer.ReadChat(ctx, options, analysis.ChatDigest{ImportedAt: message.CreatedAt, Card: message.ChatImport.Card, Summaries: summaries})
 	}
 
 	for _, image := range message.Images {
