@@ -111,7 +111,7 @@ test("the reading arrives by polling when the WebSocket is down", async ({ app, 
 test("a failed import finishes after Retry", async ({ app, server }) => {
   await server.setModelBehavior({ mode: "fail" });
   await uploadLongExport(app);
-  await app.getText("ما انخصم من رصيدك").waitFor();
+  await app.getText("ما انحسبت عليك").waitFor();
   await server.setModelBehavior({});
 
   await app.pressButton("جرّبي مرة ثانية");

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import AnalysisFailure from "../../../components/AnalysisFailure";
+import Footnote from "../../../components/Footnote";
 import TextButton from "../../../components/TextButton";
 import { useTranslate } from "../../../i18n";
 import { layout } from "../../../theme";
@@ -20,6 +21,7 @@ const PendingMessage = ({ message, isSending, onRetry, onEdit }) => {
       ) : (
         <AnalysisFailure error={message.error ?? INTERRUPTED} onRetry={onRetry}>
           <TextButton label={t("chat.edit")} onPress={onEdit} />
+          {message.attachments.some(({ id }) => id) && <Footnote text={t("chat.uploadsKept")} />}
         </AnalysisFailure>
       )}
     </View>

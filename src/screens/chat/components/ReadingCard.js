@@ -37,7 +37,11 @@ const ReadingCard = ({ message, relationship }) => {
       <Card>
         <View style={layout.spacedRow}>
           <SectionLabel icon={Sparkle} label={t("reading.title")} />
-          <DeleteMessageButton kind="reading" message={message} relationshipId={relationship.id} />
+          <DeleteMessageButton
+            kind={evidence[0].source === "import" ? "import" : "reading"}
+            message={message}
+            relationshipId={relationship.id}
+          />
         </View>
         <AppText selectable>{situation}</AppText>
         {evidence.map((item, index) => (
@@ -51,7 +55,9 @@ const ReadingCard = ({ message, relationship }) => {
         )}
         <Card variant="accent" style={styles.reply}>
           <SectionLabel icon={MessageCircle} label={t("reading.suggestedReply")} />
-          <AppText selectable>{suggestedReply}</AppText>
+          <AppText isUserText selectable>
+            {suggestedReply}
+          </AppText>
           <View style={layout.row}>
             <Button
               isCompact

@@ -18,7 +18,9 @@ const UserMessage = ({ text = "", images = [] }) => (
     )}
     {!isBlank(text) && (
       <ChatBubble author="me">
-        <AppText selectable>{text}</AppText>
+        <AppText isUserText selectable>
+          {text}
+        </AppText>
       </ChatBubble>
     )}
   </View>

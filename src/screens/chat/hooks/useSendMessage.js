@@ -66,7 +66,7 @@ export const useSendMessage = (relationshipId, sessionId, messages) => {
   const retryMessage = () =>
     findAttachmentError(markLostAttachments(pending.message.attachments, imageContents))
       ? pending.returnToComposer()
-      : submitMessage(pending.message);
+      : submitMessage({ ...pending.message, sessionId });
 
   return {
     pendingMessage: pending.message,
