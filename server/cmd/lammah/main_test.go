@@ -1,0 +1,64 @@
+package main
+
+import (
+	"log/slog"
+	"net/http"
+	"net/http/httptest"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"lammah/dev/devserver"
+	"lammah/dev/fake"
+	"lammah/internal/app"
+	"lammah/internal/config"
+	"lammah/internal/model"
+	"lammah/tests/harness"
+)
+
+// createProductionApp uses this command's own dependencies. No test calls the model or sends mail.
+func createProductionApp(t *testing.T) *app.App {
+	variables := devserver.ApplyDefaults(harness.CreateStorage(t).GetVariables())
+	variables["PUBLIC_BASE_URL"], variables["LLM_BASE_URL"] = "https://lammah.invalid", "https://model.invalid"
+	config, err := config.Load(variables)
+	require.NoError(t, err)
+	dependencies, err := createDependencies(config, slog.New(slog.DiscardHandler))
+	require.NoError(t, err)
+	application, err := app.New(config, dependencies)
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, application.Close()) })
+	require.NoError(t, application.Store.ApplyMigrations(t.Context()))
+	return application
+}
+
+func TestProductionRefusesTheReceiptOfTheFakeStore(t *testing.T) {
+	application := createProductionApp(t)
+	user, err := application.Store.GetOrCreateUser(t.Context(), model.NewUser("member@example.com", "Asia/Riyadh", time.Now()))
+	require.NoError(t, err)
+	signIn, err := application.Service.CreateAuthSession(t.Context(), application.Store, user)
+	require.NoError(t, err)
+	purchase := fake.NewAppStore(&fake.Clock{}).PurchasePlan(model.PlanPlusMonthly)
+	request := httptest.NewRequest("POST", "/api/v1/purchases", strings.NewReader(`{"receipt":"`+purchase.Receipt+`"}`))
+	request.Header = http.Header{"Authorization": {"Bearer " + signIn.Token}, "Content-Type": {"application/json"}}
+	response := httptest.NewRecorder()
+
+	application.Handler.ServeHTTP(response, request)
+
+	require.Equal(t, 503, response.Code)
+	require.Contains(t, response.Body.String(), `"code":"billing_unavailable"`)
+	actual, err := application.Service.GetQuota(t.Context(), user.ID)
+	require.NoError(t, err)
+	require.Equal(t, model.PlanFree, actual.Plan)
+}
+
+func TestProductionHasNoDevRoute(t *testing.T) {
+	application := createProductionApp(t)
+
+	for _, path := range []string{"sign-in", "model", "clock", "latest-mail", "notifications", "subscription"} {
+		for _, method := range []string{"GET", "POST", "PUT", "DELETE"} {
+			require.HTTPStatusCode(t, application.Handler.ServeHTTP, method, "/dev/"+path, nil, 404)
+		}
+	}
+}
