@@ -1,6 +1,7 @@
+import KeyRound from "lucide-react-native/icons/key-round";
 import Lock from "lucide-react-native/icons/lock";
 import Mail from "lucide-react-native/icons/mail";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
@@ -10,15 +11,28 @@ import Wordmark from "../../components/Wordmark";
 import { useTranslate } from "../../i18n";
 import { colors, gradients, layout, spacing } from "../../theme";
 import SampleReading from "./components/SampleReading";
+import { usePasskeySignIn } from "./hooks/usePasskeySignIn";
+
+// On a shorter phone the sample would push the headline under the buttons.
+const MIN_HEIGHT_FOR_SAMPLE = 640;
 
 const WelcomeScreen = ({ navigation }) => {
   const t = useTranslate();
+  const { height } = useWindowDimensions();
+  const { startSignIn, isSigningIn } = usePasskeySignIn();
   const footer = (
     <>
       <Button
         icon={Mail}
         label={t("auth.welcome.signInWithEmail")}
         onPress={() => navigation.navigate("Email")}
+      />
+      <Button
+        variant="secondary"
+        icon={KeyRound}
+        label={t("passkeys.signIn")}
+        isLoading={isSigningIn}
+        onPress={startSignIn}
       />
       <Footnote isCentered icon={Lock} text={t("auth.welcome.privacy")} />
     </>
@@ -28,7 +42,7 @@ const WelcomeScreen = ({ navigation }) => {
     <Screen gradient={gradients.accentScreen} footer={footer}>
       <Wordmark />
       <View style={styles.content}>
-        <SampleReading />
+        {height >= MIN_HEIGHT_FOR_SAMPLE && <SampleReading />}
         <View style={layout.tightColumn}>
           <AppText role="heading" variant="display">
             {`${t("auth.welcome.headline")}\n`}
