@@ -42,6 +42,16 @@ test("an expired subscription returns to free and keeps its readings", async ({
   await expect(app.getText(assistantMessage.reading.suggestedReply)).toBeVisible();
 });
 
+test("a paywall without plans leads to the invite", async ({ app, user }) => {
+  await app.launch({ user });
+  await app.pressButton("No plans");
+  await app.pressButton("باقي 10 ردود");
+
+  await app.pressButton("دعوة صديق");
+
+  await expect(app.getButton("مشاركة الرابط")).toBeVisible();
+});
+
 test.describe("on the paywall", () => {
   test.beforeEach(async ({ app, user }) => {
     await app.launch({ user });

@@ -8,10 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"lammah/internal/model"
-	"lammah/internal/realtime"
 )
-
-const topicQuota realtime.Topic = "quota"
 
 var (
 	errBillingUnavailable = model.NewError(model.KindUnavailable, "billing_unavailable", "receipt could not be verified")
