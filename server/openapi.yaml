@@ -120,6 +120,127 @@ paths:
               schema: { $ref: "#/components/schemas/Quota" }
         default: { $ref: "#/components/responses/Error" }
 
+  # Purchases
+  /purchases:
+    post:
+      operationId: submitReceipt
+      summary: Grant the plan that a store receipt proves. A repeated receipt changes nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/ReceiptInput" }
+      responses:
+        "200":
+          description: The plan and its limits.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Quota" }
+        default: { $ref: "#/components/responses/Error" }
+
+  # Passkeys
+  /auth/passkey-ceremonies:
+    post:
+      operationId: beginPasskeySignIn
+      summary: Begin a sign-in, which the app continues on the returned page.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/PasskeyCeremonyInput" }
+      responses:
+        "201":
+          description: The new ceremony.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/PasskeyCeremony" }
+        default: { $ref: "#/components/responses/Error" }
+  /me/passkey-ceremonies:
+    post:
+      operationId: beginPasskeyEnrolment
+      summary: Begin an enrolment, which the app continues on the returned page.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/PasskeyCeremonyInput" }
+      responses:
+        "201":
+          description: The new ceremony.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/PasskeyCeremony" }
+        default: { $ref: "#/components/responses/Error" }
+  /auth/passkey-codes:
+    post:
+      operationId: finishPasskeyCeremony
+      summary: Verify the authenticator's response. The page calls this, once for each ceremony.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/PasskeyCredentialInput" }
+      responses:
+        "201":
+          description: Where the page sends the browser.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/PasskeyRedirect" }
+        default: { $ref: "#/components/responses/Error" }
+  /auth/passkey-sessions:
+    post:
+      operationId: signInWithPasskey
+      summary: Exchange the code of a sign-in ceremony for a token.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/PasskeyGrant" }
+      responses:
+        "201":
+          description: The new auth session.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/SignInResult" }
+        default: { $ref: "#/components/responses/Error" }
+  /passkeys:
+    get:
+      operationId: listPasskeys
+      summary: List the passkeys, newest first. An account has at most 10.
+      responses:
+        "200":
+          description: Every passkey.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/PasskeyList" }
+        default: { $ref: "#/components/responses/Error" }
+    post:
+      operationId: createPasskey
+      summary: Exchange the code of an enrolment ceremony for a passkey.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/PasskeyInput" }
+      responses:
+        "201":
+          description: The new passkey.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Passkey" }
+        default: { $ref: "#/components/responses/Error" }
+  /passkeys/{passkeyId}:
+    delete:
+      operationId: deletePasskey
+      parameters:
+        - { name: passkeyId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        "204": { description: The passkey was deleted. }
+        default: { $ref: "#/components/responses/Error" }
+
   # Relationships
   /relationships:
     get:
@@ -787,6 +908,7 @@ components:
         `rate_limited` (429) has `details.retryAfterSeconds`.
       enum:
         - analysis_cancelled
+        - billing_unavailable
         - code_expired
         - consent_required
         - content_filtered
@@ -797,6 +919,7 @@ components:
         - invalid_code
         - invalid_email
         - invalid_image
+        - invalid_receipt
         - invalid_request
         - invite_code_own
         - invite_code_unknown
@@ -810,10 +933,17 @@ components:
         - no_conversation
         - no_evidence
         - not_found
+        - passkey_exists
+        - passkey_expired
+        - passkey_limit_reached
+        - passkey_rejected
+        - passkey_unavailable
         - payload_too_large
         - plus_required
         - quota_exceeded
         - rate_limited
+        - receipt_expired
+        - receipt_in_use
         - relationship_limit_reached
         - single_participant
         - unauthorized
@@ -943,6 +1073,72 @@ components:
         resetsAt: { type: string, format: date-time }
         freeLimits: { $ref: "#/components/schemas/PlanLimits" }
         plusLimits: { $ref: "#/components/schemas/PlanLimits" }
+
+    # Purchases
+    ReceiptInput:
+      type: object
+      additionalProperties: false
+      required: [receipt]
+      properties:
+        receipt: { type: string, minLength: 1 }
+
+    # Passkeys
+    PasskeyCeremonyInput:
+      type: object
+      additionalProperties: false
+      required: [redirectUri, state, codeChallenge]
+      properties:
+        redirectUri: { type: string, description: One of `PASSKEY_REDIRECT_URIS`. }
+        state: { type: string, pattern: "^[!-~]{1,128}$" }
+        codeChallenge: { type: string, description: PKCE S256., pattern: "^[A-Za-z0-9_-]{43}$" }
+    PasskeyCeremony:
+      type: object
+      required: [pageUrl]
+      properties:
+        pageUrl: { type: string, description: Valid for 10 minutes. }
+    PasskeyCredentialInput:
+      type: object
+      additionalProperties: false
+      required: [ceremonyId, credential]
+      properties:
+        ceremonyId: { type: string, format: uuid }
+        credential:
+          type: object
+          description: A WebAuthn PublicKeyCredential as JSON.
+          additionalProperties: true
+          x-go-type: json.RawMessage
+    PasskeyRedirect:
+      type: object
+      required: [redirectUrl]
+      properties:
+        redirectUrl: { type: string, description: The `redirectUri` with `code` and `state`. }
+    PasskeyGrant:
+      type: object
+      additionalProperties: false
+      required: [code, codeVerifier]
+      properties:
+        code: { type: string, description: Valid for one attempt within 2 minutes., maxLength: 128 }
+        codeVerifier: { type: string, pattern: "^[A-Za-z0-9._~-]{43,128}$" }
+    PasskeyInput:
+      type: object
+      additionalProperties: false
+      required: [grant]
+      properties:
+        grant: { $ref: "#/components/schemas/PasskeyGrant" }
+        deviceName: { type: string, maxLength: 255 }
+    Passkey:
+      type: object
+      required: [id, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        deviceName: { type: string }
+        lastUsedAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+    PasskeyList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/Passkey" } }
 
     # Relationships
     RelationshipType:

@@ -1,5 +1,6 @@
 import { createEncryptedStorage } from "../../src/services/encryptedStorage";
 import { createImagePicker } from "../../src/services/imagePicker";
+import { createPasskeyBrowser } from "../../src/services/passkeyBrowser";
 import { browserChatFiles } from "./browserChatFiles";
 import BrowserDatePicker from "./BrowserDatePicker";
 import { browserDeviceLock } from "./browserDeviceLock";
@@ -27,5 +28,6 @@ export const createBrowserServices = (defaultApiUrl) => ({
   encryptedStorage: createEncryptedStorage(secureStorage),
   imagePicker: createImagePicker(URL.revokeObjectURL),
   links: browserLinks,
+  passkeyBrowser: createPasskeyBrowser(`${window.location.origin}/`),
   secureStorage,
 });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { colors, spacing } from "../../src/theme";
 import { isBrowser } from "../services";
 import AccountSection from "./AccountSection";
+import BillingSection from "./BillingSection";
 import DeviceSection from "./DeviceSection";
 import FollowUpSection from "./FollowUpSection";
 import ModelSection from "./ModelSection";
@@ -12,6 +13,7 @@ const DevPanel = ({ onRelaunch }) => (
     <AccountSection onRelaunch={onRelaunch} />
     <ModelSection />
     <FollowUpSection />
+    <BillingSection onRelaunch={onRelaunch} />
     {isBrowser && <DeviceSection />}
   </ScrollView>
 );

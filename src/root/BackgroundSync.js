@@ -3,6 +3,7 @@ import { useOfflinePrefetch } from "../api/offlinePrefetch";
 import { useAccount } from "../context/AuthContext";
 import { useDeviceSync } from "./hooks/useDeviceSync";
 import { useFollowUpNotifications } from "./hooks/useFollowUpNotifications";
+import { usePurchaseSync } from "./hooks/usePurchaseSync";
 import { useSharedFileCleanup } from "./hooks/useSharedFileCleanup";
 
 /** Runs the signed-in app's effects in a component of their own, so they re-render no screen. */
@@ -11,6 +12,7 @@ const BackgroundSync = () => {
   useOfflinePrefetch();
   useDeviceSync();
   useFollowUpNotifications();
+  usePurchaseSync();
   useSharedFileCleanup();
   return null;
 };

@@ -6,6 +6,7 @@ import { fileSharing } from "./fileSharing";
 import { captureImage } from "./imageCapture";
 import { createImagePicker } from "./imagePicker";
 import { links } from "./links";
+import { createPasskeyBrowser } from "./passkeyBrowser";
 import { pdfPrinter } from "./pdfPrinter";
 import { secureStorage } from "./secureStorage";
 import { deleteTemporaryFile, deleteTemporaryFiles } from "./temporaryFiles";
@@ -21,6 +22,7 @@ export const deviceFunctions = {
   fileSharing,
   imagePicker: createImagePicker(deleteTemporaryFile),
   links,
+  passkeyBrowser: createPasskeyBrowser("lammah://passkey"),
   pdfPrinter,
   secureStorage,
 };

@@ -1,3 +1,4 @@
+import { billing } from "./billing";
 import { deviceFunctions } from "./deviceFunctions";
 import { push } from "./push";
 
@@ -7,4 +8,9 @@ import { push } from "./push";
  * @typedef {typeof deviceServices} Services
  */
 
-export const deviceServices = { ...deviceFunctions, apiUrl: process.env.EXPO_PUBLIC_API_URL, push };
+export const deviceServices = {
+  ...deviceFunctions,
+  apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  billing,
+  push,
+};

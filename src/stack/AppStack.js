@@ -15,6 +15,7 @@ import MemoryScreen from "../screens/history/MemoryScreen";
 import InviteEntryScreen from "../screens/invite/InviteEntryScreen";
 import InviteScreen from "../screens/invite/InviteScreen";
 import HoroscopeScreen from "../screens/horoscope/HoroscopeScreen";
+import PasskeysScreen from "../screens/passkeys/PasskeysScreen";
 import PaywallScreen from "../screens/paywall/PaywallScreen";
 import RelationshipEditorScreen from "../screens/relationship/RelationshipEditorScreen";
 import RelationshipScreen from "../screens/relationship/RelationshipScreen";
@@ -64,6 +65,7 @@ const AppStack = () => (
       getId={({ params }) => params?.code}
     />
     <Stack.Screen name="Memory" component={MemoryScreen} />
+    <Stack.Screen name="Passkeys" component={PasskeysScreen} />
     <Stack.Screen name="Paywall" component={PaywallScreen} options={SLIDE_UP} />
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
     <Stack.Screen name="Relationship" component={RelationshipScreen} />

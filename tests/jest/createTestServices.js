@@ -1,4 +1,5 @@
 import { createFakePush } from "../../dev/fakes/createFakePush";
+import { billing } from "../../src/services/billing";
 import DatePicker from "../../src/services/DatePicker";
 
 export const createMemoryStorage = () => {
@@ -15,6 +16,7 @@ export const createMemoryStorage = () => {
 /** @returns {import("../../src/services").Services} */
 export const createTestServices = (overrides) => ({
   apiUrl: "http://api.test",
+  billing,
   chatFiles: { pickFile: jest.fn(), takeSharedFile: jest.fn(), deletePickedCopies: jest.fn() },
   DatePicker,
   deleteTemporaryFiles: jest.fn(),
@@ -27,6 +29,7 @@ export const createTestServices = (overrides) => ({
     openSystemSettings: jest.fn(),
     shareText: jest.fn(async () => true),
   },
+  passkeyBrowser: { requestGrant: jest.fn() },
   push: createFakePush(),
   secureStorage: createMemoryStorage(),
   ...overrides,

@@ -17,6 +17,7 @@ func (s *Server) addControlRoutes(next http.Handler) http.Handler {
 	router.POST("/dev/clock", s.handleAdvanceClock)
 	router.GET("/dev/latest-mail", func(c *gin.Context) { c.JSON(http.StatusOK, s.MailSender.GetLatestMail()) })
 	router.GET("/dev/notifications", func(c *gin.Context) { c.JSON(http.StatusOK, s.PushSender.ListNotifications()) })
+	s.addAppStoreRoutes(router)
 
 	mux := http.NewServeMux()
 	mux.Handle("/dev/", router)

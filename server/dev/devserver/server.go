@@ -24,6 +24,7 @@ type Server struct {
 	Variables     map[string]string
 	Listener      net.Listener
 	URL           string
+	AppStore      *fake.AppStore
 	Clock         *fake.Clock
 	LanguageModel *fake.LanguageModel
 	MailSender    *fake.MailSender
@@ -55,20 +56,23 @@ func New(ctx context.Context, variables map[string]string, logger *slog.Logger, 
 		MailSender:    &fake.MailSender{Output: mailOutput},
 		PushSender:    &fake.PushSender{},
 	}
+	server.AppStore = fake.NewAppStore(server.Clock)
 	server.modelServer = httptest.NewServer(server.LanguageModel)
 	variables["LLM_BASE_URL"] = cmp.Or(variables["LLM_BASE_URL"], server.modelServer.URL)
 	variables["PUBLIC_BASE_URL"] = cmp.Or(variables["PUBLIC_BASE_URL"], server.URL)
+	variables["PASSKEY_REDIRECT_URIS"] = cmp.Or(variables["PASSKEY_REDIRECT_URIS"], "lammah://passkey,"+variables["PREVIEW_ORIGIN"]+"/")
 
 	config, err := config.Load(variables)
 	if err != nil {
 		return nil, err
 	}
 	server.App, err = app.New(config, app.Dependencies{
-		Logger:        logger,
-		GetTime:       server.Clock.GetTime,
-		LanguageModel: llm.NewClient(config.LLM),
-		MailSender:    server.MailSender,
-		PushSender:    server.PushSender,
+		Logger:           logger,
+		GetTime:          server.Clock.GetTime,
+		LanguageModel:    llm.NewClient(config.LLM),
+		MailSender:       server.MailSender,
+		PushSender:       server.PushSender,
+		PurchaseVerifier: server.AppStore,
 	})
 	if err != nil {
 		return nil, err

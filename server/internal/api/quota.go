@@ -5,11 +5,16 @@ import (
 
 	"lammah/internal/api/contract"
 	"lammah/internal/model"
+	"lammah/internal/service"
 )
 
 func (h Handler) GetQuota(ctx context.Context, _ contract.GetQuotaRequestObject) (contract.GetQuotaResponseObject, error) {
 	quota, err := h.service.GetQuota(ctx, getUserID(ctx))
-	return contract.GetQuota200JSONResponse{
+	return contract.GetQuota200JSONResponse(toQuota(quota)), err
+}
+
+func toQuota(quota service.Quota) contract.Quota {
+	return contract.Quota{
 		Plan:          contract.Plan(quota.Plan),
 		PlanExpiresAt: quota.PlanExpiresAt,
 		IsPlus:        quota.PlusExpiresAt != nil,
@@ -18,7 +23,7 @@ func (h Handler) GetQuota(ctx context.Context, _ contract.GetQuotaRequestObject)
 		ResetsAt:      quota.ResetsAt,
 		FreeLimits:    toPlanLimits(model.FreeLimits),
 		PlusLimits:    toPlanLimits(model.PlusLimits),
-	}, err
+	}
 }
 
 func toPlanLimits(limits model.PlanLimits) contract.PlanLimits {

@@ -52,6 +52,7 @@ func NewRouter(config config.Config, service *service.Service, hub *realtime.Hub
 	handler.addLandingPages(router, config)
 	router.GET("/health", func(c *gin.Context) { c.JSON(http.StatusOK, gin.H{"status": "ok"}) })
 	router.GET("/ready", handler.checkReadiness)
+	router.GET("/passkey/:ceremonyID", handler.renderPasskeyPage)
 	router.GET(basePath+"/events", handler.streamEvents)
 
 	operations := router.Group(basePath, handler.newOperationGuard(specification), newRequestValidator(specification))

@@ -29,6 +29,8 @@ type Config struct {
 	LLM              LLM         `envPrefix:"LLM_"`
 	SMTP             SMTP        `envPrefix:"SMTP_"`
 	PushGateway      PushGateway `envPrefix:"PUSH_GATEWAY_"`
+
+	PasskeyRedirectURIs []string `env:"PASSKEY_REDIRECT_URIS" envDefault:"lammah://passkey"`
 }
 
 // LLM configures the OpenAI-compatible endpoint.

@@ -26,7 +26,7 @@ func (s *Store) ClearPushToken(ctx context.Context, pushToken string) error {
 
 // DeleteExpiredRows deletes the auth sessions, sign-in codes and throttle counters that ended by now.
 func (s *Store) DeleteExpiredRows(ctx context.Context, now time.Time) error {
-	for _, entity := range []any{&model.AuthSession{}, &model.SignInCode{}, &model.ThrottleCounter{}} {
+	for _, entity := range []any{&model.AuthSession{}, &model.SignInCode{}, &model.ThrottleCounter{}, &model.PasskeyCeremony{}, &model.PasskeyCode{}} {
 		if err := s.newQuery(ctx).Where("expires_at <= ?", now).Delete(entity).Error; err != nil {
 			return err
 		}

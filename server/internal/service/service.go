@@ -46,6 +46,8 @@ type Dependencies struct {
 	MailSender    MailSender
 	// PushSender is nil when no gateway is configured; the app then schedules local notifications.
 	PushSender PushSender
+	// PurchaseVerifier is nil until a store is connected; every receipt is then refused.
+	PurchaseVerifier PurchaseVerifier
 }
 
 // Infrastructure is the PostgreSQL, Redis and metrics adapters.

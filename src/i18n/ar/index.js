@@ -16,6 +16,7 @@ export { default as horoscope } from "./horoscope.json";
 export { default as indicators } from "./indicators.json";
 export { default as invite } from "./invite.json";
 export { default as memory } from "./memory.json";
+export { default as passkeys } from "./passkeys.json";
 export { default as paywall } from "./paywall.json";
 export { default as pdfExport } from "./pdfExport.json";
 export { default as privacy } from "./privacy.json";

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Globe from "lucide-react-native/icons/globe";
 import HandHeart from "lucide-react-native/icons/hand-heart";
+import KeyRound from "lucide-react-native/icons/key-round";
 import LogOut from "lucide-react-native/icons/log-out";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Trash from "lucide-react-native/icons/trash";
@@ -22,6 +23,11 @@ const AccountSettings = () => {
 
   return (
     <RowGroup>
+      <ListRow
+        icon={KeyRound}
+        title={t("passkeys.title")}
+        onPress={() => navigation.navigate("Passkeys")}
+      />
       <ListRow
         icon={MessageCircle}
         title={t("settings.gender")}
