@@ -5,6 +5,7 @@ import { useTranslate } from "../../i18n";
 import AccountCard from "./components/AccountCard";
 import AccountSettings from "./components/AccountSettings";
 import PrivacySettings from "./components/PrivacySettings";
+import ProfileSettings from "./components/ProfileSettings";
 
 const SettingsScreen = () => {
   const t = useTranslate();
@@ -19,6 +20,10 @@ const SettingsScreen = () => {
         {t("settings.privacy")}
       </AppText>
       <PrivacySettings />
+      <AppText role="heading" variant="caption">
+        {t("settings.profile")}
+      </AppText>
+      <ProfileSettings />
       <AppText role="heading" variant="caption">
         {t("settings.account")}
       </AppText>

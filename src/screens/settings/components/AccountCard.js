@@ -39,10 +39,11 @@ const AccountCard = () => {
           </AppText>
         )}
       </View>
-      {quota?.isPlus === false && (
+      {quota && (
         <Button
           isCompact
-          label={t("settings.upgrade")}
+          variant={quota.isPlus ? "secondary" : "primary"}
+          label={t(quota.isPlus ? "settings.subscription" : "settings.upgrade")}
           onPress={() => navigation.navigate("Paywall", { reason: "upgrade" })}
         />
       )}
