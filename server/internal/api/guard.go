@@ -72,8 +72,16 @@ func bufferBody(c *gin.Context, maxBodyBytes int64) error {
 	if err != nil {
 		return model.ErrInvalidRequest.WithMessage("request body is incomplete")
 	}
+	if c.ContentType() != "application/octet-stream" && hasEscapedNUL(body) {
+		return model.ErrInvalidRequest.WithMessage("request body contains a NUL character")
+	}
 	c.Request.Body = io.NopCloser(bytes.NewReader(body))
 	return nil
+}
+
+// hasEscapedNUL drops escaped backslashes first, so that the typed text \u0000 does not count.
+func hasEscapedNUL(jsonBody []byte) bool {
+	return bytes.Contains(bytes.ReplaceAll(jsonBody, []byte(`\\`), nil), []byte(`\u0000`))
 }
 
 // newRequestValidator checks parameters and bodies. The guard has already checked the token, and

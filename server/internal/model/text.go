@@ -12,14 +12,11 @@ func TrimText(text string) string {
 	})
 }
 
-// ParseRequiredText trims the value of the request field fieldName and rejects blank text and NUL.
+// ParseRequiredText trims the value of the request field fieldName and rejects blank text.
 func ParseRequiredText(fieldName, value string) (string, error) {
 	text := TrimText(value)
 	if !strings.ContainsFunc(text, isVisible) {
 		return "", ErrInvalidRequest.WithMessage("%s is blank", fieldName)
-	}
-	if strings.ContainsRune(text, 0) {
-		return "", ErrInvalidRequest.WithMessage("%s contains a NUL character", fieldName)
 	}
 	return text, nil
 }
