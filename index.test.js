@@ -7,11 +7,6 @@ import { runAndSettle } from "./tests/jest/renderApp";
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
   registerRootComponent: jest.fn(),
-  isRunningInExpoGo: () => false,
-}));
-jest.mock("expo-notifications", () => ({
-  ...jest.requireActual("expo-notifications"),
-  getLastNotificationResponse: () => null,
 }));
 
 test("the production entry mounts the welcome screen", async () => {

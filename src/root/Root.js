@@ -4,6 +4,7 @@ import { useAccount } from "../context/AuthContext";
 import QueryProvider from "../context/QueryProvider";
 import { useServices } from "../context/ServicesContext";
 import SignInStack from "../stack/SignInStack";
+import ErrorBoundary from "./ErrorBoundary";
 import { usePendingRoute } from "./hooks/usePendingRoute";
 import NavigationRoot from "./NavigationRoot";
 import SignedInRoot from "./SignedInRoot";
@@ -18,13 +19,15 @@ const Root = () => {
 
   return (
     <QueryProvider key={account?.userId} storage={account?.storage}>
-      {account ? (
-        <SignedInRoot pendingRoute={pendingRoute} />
-      ) : (
-        <NavigationRoot>
-          <SignInStack />
-        </NavigationRoot>
-      )}
+      <ErrorBoundary>
+        {account ? (
+          <SignedInRoot pendingRoute={pendingRoute} />
+        ) : (
+          <NavigationRoot>
+            <SignInStack />
+          </NavigationRoot>
+        )}
+      </ErrorBoundary>
     </QueryProvider>
   );
 };

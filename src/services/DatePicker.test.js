@@ -4,8 +4,6 @@ import { Platform } from "react-native";
 
 import DatePicker from "./DatePicker";
 
-jest.mock("@react-native-community/datetimepicker", () => () => null);
-
 const pickDate = (date) => {
   const onChange = jest.fn();
   render(

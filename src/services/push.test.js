@@ -2,9 +2,6 @@ import * as Notifications from "expo-notifications";
 
 import { push } from "./push";
 
-jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
-jest.mock("expo-notifications");
-
 const data = { sessionId: "session-1" };
 
 test.each([
