@@ -31,7 +31,10 @@ const ChatScreen = ({ relationship }) => {
       return <NewTopicIntro relationship={relationship} onResume={() => setIsNewTopic(false)} />;
     return (
       messagesQuery.data && (
-        <ThreadActions sessionId={sessionId} onNewTopic={() => setIsNewTopic(true)} />
+        <ThreadActions
+          latestMessage={messagesQuery.data[0]}
+          onNewTopic={() => setIsNewTopic(true)}
+        />
       )
     );
   };

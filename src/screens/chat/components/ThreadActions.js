@@ -8,11 +8,13 @@ import { colors, layout } from "../../../theme";
 import NotificationPrompt from "./NotificationPrompt";
 
 /** What follows the last message of the current session. */
-const ThreadActions = ({ sessionId, onNewTopic }) => {
+const ThreadActions = ({ latestMessage, onNewTopic }) => {
   const t = useTranslate();
-  const hasFutureFollowUp = useFollowUpsQuery().data?.items.some(
-    (followUp) => followUp.sessionId === sessionId && !followUp.isDue,
+  const isFollowUpDue = useFollowUpsQuery().data?.items.some(
+    ({ sessionId, isDue }) => isDue && sessionId === latestMessage?.sessionId,
   );
+  // The query lists a new follow-up one refetch later. A prompt that late would displace the reading.
+  const hasFutureFollowUp = Boolean(latestMessage?.reading?.nextStep) && !isFollowUpDue;
   return (
     <View style={layout.tightColumn}>
       {hasFutureFollowUp && <NotificationPrompt />}
