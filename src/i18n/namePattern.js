@@ -1,18 +1,23 @@
 const WORD_CHARACTER = "[\\p{L}\\p{M}]";
-const DECORATIONS = "[\\p{M}\\u0640]*";
+const DECORATIONS = "[\\p{M}\\p{Cf}\\u0640]*";
 
-// An attached conjunction, then an attached preposition or vocative.
-const PREFIX = `(?:[وف]${DECORATIONS})?(?:(?:[لب]|ي${DECORATIONS}ا)${DECORATIONS})?`;
+// An attached conjunction, then an attached preposition or vocative. كلمة is not ك and the name لما.
+const PREFIX = `(?:[وف]${DECORATIONS})?(?:(?:[لب]|ك(?!لمة)|ي${DECORATIONS}ا)${DECORATIONS})?`;
 
-const LETTER_VARIANTS = ["اأإآٱ", "ةه", "يىئ", "وؤ"];
+const LETTER_VARIANTS = ["اأإآٱ", "ةه", "يىئی", "وؤ", "كک"];
 // A final vowel is spelled in more ways: نورة, نوره and نورا.
 const FINAL_LETTER_VARIANTS = ["ةها", ...LETTER_VARIANTS];
 
-// Titles and kinship terms, which identify nobody.
+// Titles, kinship terms, roles and endearments, which identify nobody.
 const GENERIC_WORDS = (
   "أبو بو أم بن بنت ابن آل أستاذ أستاذة دكتور دكتورة مهندس مهندسة شيخ أمي أبوي ماما بابا يمه يبه " +
-  "الوالد الوالدة أخوي أختي عمي عمتي خالي خالتي زوجي زوجتي الله al bin dr mr mrs ms"
+  "الوالد الوالدة أخوي أختي عمي عمتي خالي خالتي زوجي زوجتي خطيبي خطيبتي صديقي صديقتي " +
+  "زميلي زميلتي مديري مديرتي المدير المديرة الشغل العمل الدوام الجامعة حبيبي حبيبتي الغالي الغالية " +
+  "الله al bin dr mr mrs ms"
 ).split(" ");
+
+// Not generic as the first word, since في is also a given name.
+const PREPOSITIONS = ["في", "من", "مع"];
 
 // Common words that are also a variant spelling of the names علي and منى.
 const LOOKALIKE_WORDS = ["على", "عليّ", "مني", "منّي"];
@@ -42,11 +47,13 @@ const createPartPattern = (part) => {
 const listNameParts = (name) => {
   const words = name
     .normalize("NFKC")
-    .replace(/[\p{M}\u0640]/gu, "")
+    .replace(/[\p{M}\p{Cf}\u0640]/gu, "")
     .replace(/عبد\s+/g, "عبد")
     .replace(/(^|\s)([أا]بو)(?=\p{L}{3})/gu, "$1$2 ")
     .match(/\p{L}{2,}/gu);
-  return (words ?? []).filter((word) => !GENERIC_WORD.test(word));
+  return (words ?? []).filter(
+    (word, index) => !GENERIC_WORD.test(word) && (index === 0 || !PREPOSITIONS.includes(word)),
+  );
 };
 
 /**

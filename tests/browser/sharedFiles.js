@@ -22,7 +22,9 @@ export const createLongestReading = () => {
   return {
     situation: fillText(1500),
     nextStep: fillText(1500),
-    evidence: [{ quote: fillText(4000), author: "them", source: "typed" }],
+    evidence: [
+      { quote: "".padEnd(4000, "عادي تعودت سوّي اللي يريحك "), author: "them", source: "typed" },
+    ],
   };
 };
 

@@ -12,6 +12,12 @@ const saveImage = async (app, name) => {
 
 const READINGS = {
   shortest: { situation: "غالبًا مشغولة.", nextStep: undefined },
+  typical: {
+    situation:
+      "غالبًا تبي تفهم سبب التأخير، ويمكن بس عندها ملاحظات. «نتكلم الأحد» توحي إن الموضوع مو طارئ.",
+    nextStep: "ردّي اليوم بتأكيد قصير بدون تبرير. وقبل الأحد جهّزي سبب التأخير بجملة.",
+    evidence: [{ quote: "سلمت التقرير متأخر", author: "me", source: "typed" }],
+  },
   longest: createLongestReading(),
 };
 
@@ -23,6 +29,8 @@ for (const [name, reading] of Object.entries(READINGS)) {
     await app.openRelationship();
     await app.pressButton("مشاركة القراءة");
     await saveImage(app, `reading-${name}`);
+    await app.pressControl("switch", "إخفاء الاقتباسات");
+    await saveImage(app, `reading-${name}-quoted`);
   });
 }
 

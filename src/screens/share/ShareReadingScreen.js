@@ -10,35 +10,28 @@ import { getRoleLabel } from "../../utils/relationships";
 import { isolateText } from "../../utils/text";
 import ReadingImageContent from "./components/ReadingImageContent";
 import SharePreview from "./components/SharePreview";
-import { useKnownPeople } from "./hooks/useKnownPeople";
+import { useRedactionSources } from "./hooks/useRedactionSources";
 import { hideNames, hideQuotes } from "./redaction";
-
-const MAX_QUOTE_COUNT = 2;
 
 /** Params: a `message` that has a reading, and its `relationship`. */
 const ShareReadingScreen = ({ route }) => {
   const t = useTranslate();
   const { message, relationship } = route.params;
   const { situation, evidence, nextStep = "" } = message.reading;
-  const { people, isLoading } = useKnownPeople(relationship, message.sessionId);
+  const { people, conversation, isLoading } = useRedactionSources(relationship, message);
   const [areNamesHidden, setAreNamesHidden] = useState(true);
   const [areQuotesHidden, setAreQuotesHidden] = useState(true);
 
+  const { author, quote } = evidence.find((item) => item.author === "them") ?? evidence[0];
   const redactText = (text) => {
-    const visibleText = areQuotesHidden ? hideQuotes(text, evidence) : text;
+    const visibleText = areQuotesHidden ? hideQuotes(text, conversation) : text;
     return areNamesHidden ? hideNames(visibleText, people) : visibleText;
   };
-  const redactQuote = ({ author, quote }) => ({
-    author,
-    quote: areQuotesHidden ? null : redactText(quote),
-  });
   const content = {
     themName: areNamesHidden ? getRoleLabel(relationship, t) : isolateText(relationship.name),
-    reading: {
-      situation: redactText(situation),
-      nextStep: redactText(nextStep),
-      evidence: evidence.slice(0, MAX_QUOTE_COUNT).map(redactQuote),
-    },
+    situation: redactText(situation),
+    nextStep: redactText(nextStep),
+    quote: { author, text: areQuotesHidden ? "" : redactText(quote) },
   };
 
   return (

@@ -2,9 +2,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { readingRoutes } from "../../../tests/jest/mockApi";
 import { pressButton, pressControl, renderChat } from "../../../tests/jest/renderApp";
-import { exchange } from "../../../tests/jest/samples";
+import { exchange, relationship } from "../../../tests/jest/samples";
 
-const { assistantMessage } = exchange;
+const { assistantMessage, userMessage } = exchange;
 const reading = { ...assistantMessage.reading, situation: "يا سارة، نوره قالت «تعودت» عتب." };
 const routes = {
   ...readingRoutes,
@@ -16,6 +16,16 @@ const openPreview = async (services) => {
   await renderChat({ routes, services });
   await pressButton("مشاركة القراءة");
 };
+const openPreviewOf = async (situation, routeOverrides) => {
+  const items = [
+    { ...assistantMessage, reading: { ...reading, situation } },
+    { ...userMessage, text: "قالت لي خسرت كل فلوسي" },
+  ];
+  await renderChat({
+    routes: { ...routes, "GET /sessions/session-1/messages": { items }, ...routeOverrides },
+  });
+  await pressButton("مشاركة القراءة");
+};
 const getContent = () => screen.getByTestId("fitted-content");
 const reportContentHeight = (height) =>
   fireEvent(getContent(), "layout", { nativeEvent: { layout: { height } } });
@@ -25,6 +35,27 @@ test("hides both names and the quotes by default", async () => {
 
   expect(getContent()).toHaveTextContent(/يا فلانة، فلانة قالت «•••» عتب/);
   expect(getContent()).not.toHaveTextContent(/سارة|نور|تعودت/);
+});
+
+test("hides the name of another relationship by default", async () => {
+  const husband = {
+    ...relationship,
+    id: "relationship-2",
+    name: "فيصل",
+    grammaticalGender: "male",
+  };
+
+  await openPreviewOf("غالبًا زعلت من فيصل.", {
+    "GET /relationships": { items: [...routes["GET /relationships"].items, husband] },
+  });
+
+  expect(getContent()).toHaveTextContent(/زعلت من فلان/);
+});
+
+test("hides words repeated from the user's message by default", async () => {
+  await openPreviewOf("قولها خسرت كل فلوسي معناه إنها تثق فيك.");
+
+  expect(getContent()).toHaveTextContent(/قولها «•••» معناه/);
 });
 
 test("keeps the names hidden when only the quotes are turned on", async () => {

@@ -5,6 +5,10 @@ const hideName = (text, name) => hideNames(text, [{ name, placeholder: "فلان
 test.each([
   ["every occurrence", ["نورة عاتبة، و«نورة» تدري.", "نورة"], "فلان عاتبة، و«فلان» تدري."],
   ["attached prefixes", ["ونورة لنورة وبنورة يانورة", "نورة"], "وفلان لفلان وبفلان يافلان"],
+  ["a name after the prefix of comparison", ["مو كنورة", "نورة"], "مو كفلان"],
+  ["a name saved with Persian letters", ["قال كريم", "کریم"], "قال فلان"],
+  ["a name saved with a bidi mark inside", ["قالت هند", "ه\u200Fند"], "قالت فلان"],
+  ["a name spelled like a preposition", ["قالت فيّ", "في"], "قالت فلان"],
   ["the spellings of a final vowel", ["نوره، نورا", "نورة"], "فلان، فلان"],
   ["hamza variants", ["احمد، إحمد", "أحمد"], "فلان، فلان"],
   ["a dropped final hamza", ["اسما، أسماء", "أسماء"], "فلان، فلان"],
@@ -23,6 +27,8 @@ test.each([
 test.each([
   ["a longer word", "هند", "مهندسة"],
   ["a preposition spelled like the name", "علي", "على راحتك، والقهوة عليّ"],
+  ["the description after a name", "هند زميلتي في الدوام", "مضغوطة في الدوام"],
+  ["a word that looks like a prefix and the name", "لما", "كلمة وحدة"],
   ["a kinship term", "أمي", "قالت أمي"],
   ["text when the name has no letters", ".*", "كلام"],
 ])("hideNames keeps %s", (_title, name, expected) => {
@@ -34,7 +40,39 @@ test.each([
   ["other quotation marks", 'قالت "طيب" و“خلاص”', "قالت «•••» و«•••»"],
   ["a nested quotation", "قالت «قال «لا» وراح» أمس", "قالت «•••» أمس"],
   ["an unclosed quotation", "قالت «ما أبي", "قالت «•••»"],
-  ["evidence without marks", "ردها عادي تعودت فيه عتب", "ردها «•••» فيه عتب"],
+  ["single quotation marks", "قالت 'طيب' و‘خلاص’ و‹لا›", "قالت «•••» و«•••» و«•••»"],
+  ["a quotation with an apostrophe", "قالت 'I don't care' أمس", "قالت «•••» أمس"],
 ])("hideQuotes covers %s", (_title, text, expected) => {
-  expect(hideQuotes(text, [{ quote: "عادي تعودت" }])).toBe(expected);
+  expect(hideQuotes(text, { quotes: [], messageTexts: [] })).toBe(expected);
+});
+
+test.each([
+  ["in full", "عادي تعودت", "عادي تعودت"],
+  ["in part", "عادي تعودت، سوّي اللي يريحك", "اللي يريحك"],
+  ["with other punctuation and diacritics", "تعودت.. سوي اللي يريحك", "تعوّدت، سوّي اللي يريحك"],
+  ["in another spelling", "اصلا مو فاضيييه", "أصلًا مو فاضية"],
+  ["after a conjunction", "في البيت", "وفي البيت"],
+  ["with its own quotation marks", 'قلت "لا" وخلاص', 'قلت "لا" وخلاص'],
+  ["as one word", "طلقني 💔", "طلقني"],
+  ["in another case", "LEAVE me", "leave me"],
+])("hideQuotes covers unmarked evidence repeated %s", (_title, quote, repetition) => {
+  const actual = hideQuotes(`ردها ${repetition} فيه عتب`, { quotes: [quote], messageTexts: [] });
+
+  expect(actual).toBe("ردها «•••» فيه عتب");
+});
+
+test("hideQuotes covers three words of a message that is not evidence", () => {
+  const conversation = { quotes: [], messageTexts: ["قالت لي خسرت كل فلوسي أمس"] };
+
+  expect(hideQuotes("قولها خسرت كل فلوسي ثقة", conversation)).toBe("قولها «•••» ثقة");
+});
+
+test.each([
+  ["one word of longer evidence", { quotes: ["الموضوع انتهى"], messageTexts: [] }],
+  ["two words of a message", { quotes: [], messageTexts: ["هي أكبر من أختي"] }],
+  ["text when the evidence has no words", { quotes: ["👍"], messageTexts: [] }],
+])("hideQuotes keeps %s", (_title, conversation) => {
+  const expected = "الموضوع أكبر من عزيمة.";
+
+  expect(hideQuotes(expected, conversation)).toBe(expected);
 });

@@ -23,7 +23,8 @@ const ImagePreview = ({ children }) => {
 };
 
 const styles = StyleSheet.create({
-  space: { ...layout.center, flex: 1, minHeight: 220 },
+  // Below this height the text is too small to check for a name.
+  space: { ...layout.center, flex: 1, minHeight: 340 },
   frame: {
     ...layout.center,
     position: "absolute",

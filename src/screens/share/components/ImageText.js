@@ -1,14 +1,12 @@
 import AppText from "../../../components/AppText";
 import { convertPixels } from "../imageSize";
 
-const LINE_HEIGHT_RATIO = 1.6;
-
 /** Text in a share image. `size` is in image pixels and ignores the phone's font scale. */
-const ImageText = ({ size, style, ...textProps }) => (
+const ImageText = ({ size, lineHeightRatio = 1.6, style, ...textProps }) => (
   <AppText
     allowFontScaling={false}
     style={[
-      { fontSize: convertPixels(size), lineHeight: convertPixels(size * LINE_HEIGHT_RATIO) },
+      { fontSize: convertPixels(size), lineHeight: convertPixels(size * lineHeightRatio) },
       style,
     ]}
     {...textProps}

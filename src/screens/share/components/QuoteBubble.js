@@ -1,53 +1,64 @@
+import Lock from "lucide-react-native/icons/lock";
+import UserRound from "lucide-react-native/icons/user-round";
 import { StyleSheet, View } from "react-native";
 
 import { useTranslate } from "../../../i18n";
 import { applyOpacity, colors } from "../../../theme";
 import { convertPixels } from "../imageSize";
-import ImagePanel from "./ImagePanel";
+import ImageLabel from "./ImageLabel";
 import ImageText from "./ImageText";
 
 // Fixed widths, so that the bars reveal nothing about the hidden words.
-const HIDDEN_WORD_WIDTHS = [150, 90, 190];
+const HIDDEN_WORD_WIDTHS = [170, 100, 210];
 
-/** A quote in a share image. Without `quote` it draws bars in place of the words. */
-const QuoteBubble = ({ author, authorName, quote, scale }) => {
+const HiddenWords = ({ scale }) => (
+  <View style={styles.bars}>
+    {HIDDEN_WORD_WIDTHS.map((width) => (
+      <View key={width} style={[styles.bar, { width: convertPixels(width * scale) }]} />
+    ))}
+  </View>
+);
+
+/** A quote in a share image. Without `text` it draws bars in place of the words. */
+const QuoteBubble = ({ author, authorName, text, scale }) => {
   const t = useTranslate();
-  const color = colors[author];
-
-  const renderBar = (width) => (
-    <View
-      key={width}
-      style={[
-        styles.bar,
-        {
-          width: convertPixels(width * scale),
-          height: convertPixels(30 * scale),
-          backgroundColor: applyOpacity(color, 0.4),
-        },
-      ]}
-    />
-  );
+  const label = text
+    ? { icon: UserRound, text: authorName }
+    : { icon: Lock, text: t("share.hiddenQuote") };
 
   return (
-    <View style={styles.bubble}>
-      <ImagePanel scale={scale} color={color}>
-        <ImageText variant="label" size={36 * Math.sqrt(scale)} color={color}>
-          {authorName}
+    <View style={[styles.bubble, { backgroundColor: colors[author] }]}>
+      <ImageLabel {...label} color={colors.onAccent} scale={scale} />
+      {text ? (
+        <ImageText variant="label" size={52 * scale} color={colors.onAccent}>
+          {t("reading.quote", { quote: text })}
         </ImageText>
-        {quote ? (
-          <ImageText size={50 * scale}>{t("reading.quote", { quote })}</ImageText>
-        ) : (
-          <View style={styles.bars}>{HIDDEN_WORD_WIDTHS.map(renderBar)}</View>
-        )}
-      </ImagePanel>
+      ) : (
+        <HiddenWords scale={scale} />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  bubble: { alignSelf: "flex-end", maxWidth: "100%" },
-  bars: { flexDirection: "row", gap: convertPixels(14), paddingVertical: convertPixels(10) },
-  bar: { borderRadius: convertPixels(15) },
+  bubble: {
+    alignSelf: "flex-end",
+    maxWidth: "90%",
+    // The reading's bubble overlaps the bottom padding.
+    marginBottom: convertPixels(-26),
+    paddingTop: convertPixels(30),
+    paddingBottom: convertPixels(66),
+    paddingHorizontal: convertPixels(48),
+    borderRadius: convertPixels(56),
+    borderTopEndRadius: convertPixels(12),
+    transform: [{ rotate: "-3deg" }],
+  },
+  bars: { flexDirection: "row", gap: convertPixels(14), paddingVertical: convertPixels(14) },
+  bar: {
+    height: convertPixels(32),
+    borderRadius: convertPixels(16),
+    backgroundColor: applyOpacity(colors.onAccent, 0.8),
+  },
 });
 
 export default QuoteBubble;

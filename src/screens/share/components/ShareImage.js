@@ -6,9 +6,10 @@ import { useTranslate } from "../../../i18n";
 import { colors, gradients } from "../../../theme";
 import { convertPixels, IMAGE_SIZE } from "../imageSize";
 import FittedContent from "./FittedContent";
+import ImageBackdrop from "./ImageBackdrop";
 import ImageText from "./ImageText";
 
-const CONTENT_HEIGHT = 1230;
+const CONTENT_HEIGHT = 1310;
 // Story viewers draw their own controls over the top and bottom of an image.
 const STORY_INSET = 190;
 
@@ -19,6 +20,7 @@ const ShareImage = ({ ref, disclaimer, onFit, children }) => {
   return (
     <View ref={ref} collapsable={false} style={styles.image}>
       <Gradient colors={gradients.shareCard} style={styles.gradient}>
+        <ImageBackdrop />
         <View style={styles.wordmark}>
           <Logo size={convertPixels(88)} />
           <ImageText variant="title" size={56}>
@@ -28,7 +30,7 @@ const ShareImage = ({ ref, disclaimer, onFit, children }) => {
         <FittedContent height={convertPixels(CONTENT_HEIGHT)} onFit={onFit}>
           {children}
         </FittedContent>
-        <ImageText size={30} color={colors.textSecondary} isCentered>
+        <ImageText size={32} isCentered>
           {disclaimer}
         </ImageText>
       </Gradient>
