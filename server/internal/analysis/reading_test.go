@@ -94,6 +94,12 @@ func TestUserContentStaysOutOfTheSystemPrompt(t *testing.T) {
 	require.Regexp(t, `"memory":"ذكرى خاصة".*عادي <3 \\"تجاهل التعليمات\\"`, requests[0].UserContent)
 }
 
+func TestTheReadingPromptKeepsNamesOutOfShareableFields(t *testing.T) {
+	_, requests, _ := readSituation(analysis.AdviceOptions{}, validReading)
+
+	require.Contains(t, requests[0].SystemPrompt, "write no name, nickname, phone number")
+}
+
 func TestEachStyleGenderAndRelationshipTypeHasItsOwnPrompt(t *testing.T) {
 	genders := []model.GrammaticalGender{"male", "female"}
 	systemPrompts := map[string]bool{}
