@@ -7,11 +7,15 @@ const (
 	topicCount         = 6
 	statementsPerTopic = 2
 	statementCount     = topicCount * statementsPerTopic
-	maxAnswerDistance  = 4
 	// maxSharedDistance is one point for each statement of a topic, on average.
 	maxSharedDistance = statementsPerTopic
 	scoreStep         = 5
 )
+
+// scoresByTopicDistance is flat at both ends: distances 0 and 1 score the same, and the last entry
+// applies to every larger distance. Only one pair of answers is at distance 0 or at the maximum, so
+// a score that told either apart would disclose that pair.
+var scoresByTopicDistance = [...]int{100, 100, 80, 50, 35}
 
 // Context selects the statements.
 type Context string
@@ -54,16 +58,17 @@ func ComputeResult(context Context, first, second Answers) Result {
 	}
 
 	var result Result
-	totalDistance := 0
+	scoreSum := 0
 	for index, topic := range topicsByContext[context] {
-		totalDistance += distancesByTopic[index]
-		if distancesByTopic[index] <= maxSharedDistance {
+		distance := distancesByTopic[index]
+		scoreSum += scoresByTopicDistance[min(distance, len(scoresByTopicDistance)-1)]
+		if distance <= maxSharedDistance {
 			result.Shared = append(result.Shared, topic)
 		} else {
 			result.Discuss = append(result.Discuss, topic)
 		}
 	}
-	exactScore := 100 - float64(100*totalDistance)/(statementCount*maxAnswerDistance)
-	result.Score = scoreStep * int(math.Round(exactScore/scoreStep))
+	meanScore := float64(scoreSum) / topicCount
+	result.Score = scoreStep * int(math.Round(meanScore/scoreStep))
 	return result
 }

@@ -1,6 +1,7 @@
 package compatibility
 
 import (
+	"reflect"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -18,7 +19,7 @@ func TestIdenticalAnswersShareEveryTopic(t *testing.T) {
 }
 
 func TestOppositeAnswersShareNoTopic(t *testing.T) {
-	expected := Result{Score: 0, Discuss: []Topic{"time", "contact", "conflict", "duties", "decisions", "privacy"}}
+	expected := Result{Score: 35, Discuss: []Topic{"time", "contact", "conflict", "duties", "decisions", "privacy"}}
 
 	require.Equal(t, expected, ComputeResult(ContextWork, lowestAnswers, highestAnswers))
 }
@@ -44,9 +45,9 @@ func TestTopicsAreNotRankedByDistance(t *testing.T) {
 
 func TestTheScoreIsRoundedToTheNearestFive(t *testing.T) {
 	for expected, answers := range map[int]Answers{
-		100: {2, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1}, // 97.9
-		95:  {3, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1}, // 95.8
-		90:  {5, 3, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1}, // 87.5
+		95: {3, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1}, // 96.7
+		90: {5, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1}, // 89.2
+		85: {5, 1, 3, 1, 3, 1, 1, 1, 1, 1, 1, 1}, // 82.5
 	} {
 		require.Equal(t, expected, ComputeResult(ContextFamily, lowestAnswers, answers).Score)
 	}
@@ -57,4 +58,36 @@ func TestTheResultIsTheSameForBothPeople(t *testing.T) {
 	second := Answers{5, 2, 3, 1, 1, 4, 3, 3, 2, 5, 3, 4}
 
 	require.Equal(t, ComputeResult(ContextFamily, first, second), ComputeResult(ContextFamily, second, first))
+}
+
+// listFirstTopicVariants returns lowestAnswers with each of the 25 possible pairs in the first topic.
+func listFirstTopicVariants() (variants []Answers) {
+	for index := range 25 {
+		variant := lowestAnswers
+		variant[0], variant[1] = 1+index/5, 1+index%5
+		variants = append(variants, variant)
+	}
+	return variants
+}
+
+// countPossibleAnswers counts the values at statementIndex that give own the same result as other does.
+func countPossibleAnswers(own, other Answers, statementIndex int) int {
+	result := ComputeResult(ContextCouple, own, other)
+	possibleAnswers := map[int]bool{}
+	for _, candidate := range listFirstTopicVariants() {
+		if reflect.DeepEqual(result, ComputeResult(ContextCouple, own, candidate)) {
+			possibleAnswers[candidate[statementIndex]] = true
+		}
+	}
+	return len(possibleAnswers)
+}
+
+func TestAResultDeterminesNoAnswerEvenWhenTheOtherTopicsAreKnown(t *testing.T) {
+	for _, own := range listFirstTopicVariants() {
+		for _, other := range listFirstTopicVariants() {
+			for statementIndex := range statementsPerTopic {
+				require.Greater(t, countPossibleAnswers(own, other, statementIndex), 1, "own %v, other %v", own, other)
+			}
+		}
+	}
 }
