@@ -74,10 +74,6 @@ func listCompatibilityTests(client *harness.Client, query string) contract.Compa
 	return harness.Decode[contract.CompatibilityTestPage](client.Send("GET", "/compatibility-tests"+query, nil))
 }
 
-func deleteUserRow(server *harness.Server, client *harness.Client) {
-	server.QueryStrings("DELETE FROM users WHERE id = $1 RETURNING email", client.UserID)
-}
-
 func TestBothPeopleGetTheSameCompatibilityResult(t *testing.T) {
 	owner, partner := createCompleteTest(harness.StartServer(t))
 
@@ -200,12 +196,30 @@ func TestDeletingAnAccountLeavesOnlyTheOtherPersonsRemovedTest(t *testing.T) {
 				deleted, remaining = remaining, deleted
 			}
 
-			deleteUserRow(server, deleted.Client)
+			deleted.Send("DELETE", "/me", nil).RequireSuccess()
 
 			require.EqualValues(t, "removed", remaining.getTest().Status)
 			require.Nil(t, remaining.getTest().Result)
 			require.Len(t, server.DumpTable("compatibility_tests"), 1)
 			require.NotContains(t, fmt.Sprint(server.DumpDatabase()), deleted.UserID.String())
+		})
+	}
+}
+
+func TestTheOtherPersonGetsAnEventWhenTheResultIsRemoved(t *testing.T) {
+	for _, deletedResource := range []string{"test", "account"} {
+		t.Run(deletedResource, func(t *testing.T) {
+			server := harness.StartServer(t)
+			owner, partner := createCompleteTest(server)
+			pathsByResource := map[string]string{"test": partner.testPath, "account": "/me"}
+			server.Service.Close() // Waits until the events of the completion are published.
+			events := owner.SubscribeToEvents()
+
+			partner.Send("DELETE", pathsByResource[deletedResource], nil).RequireSuccess()
+
+			actual, err := events.WaitForTopic("compatibility")
+			require.NoError(t, err)
+			require.Equal(t, owner.testID.String(), actual["id"])
 		})
 	}
 }

@@ -42,3 +42,13 @@ func (s *Store) ListCompatibilityTests(ctx context.Context, userID uuid.UUID, re
 		return sortKey{test.CreatedAt, test.ID}
 	})
 }
+
+// ListOtherHalves returns the ID and UserID of the other person's half of each of the user's tests,
+// or only of those in testIDs when any are given.
+func (s *Store) ListOtherHalves(ctx context.Context, userID uuid.UUID, testIDs ...uuid.UUID) ([]model.CompatibilityTest, error) {
+	linkDigests := s.newUserQuery(ctx, userID).Model(&model.CompatibilityTest{}).Select("link_digest")
+	if len(testIDs) > 0 {
+		linkDigests = linkDigests.Where("id IN ?", testIDs)
+	}
+	return findRows[model.CompatibilityTest](s.newQuery(ctx).Select("id", "user_id").Where("user_id <> ? AND link_digest IN (?)", userID, linkDigests))
+}

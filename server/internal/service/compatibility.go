@@ -121,8 +121,21 @@ func (s *Service) RenewCompatibilityLink(ctx context.Context, userID, testID uui
 // DeleteCompatibilityTest deletes the user's half. The other person's half then reads as removed.
 func (s *Service) DeleteCompatibilityTest(ctx context.Context, userID, testID uuid.UUID) error {
 	_, err := s.changeCompatibilityTest(ctx, userID, testID, func(tx *transaction, test *model.CompatibilityTest) error {
+		if err := tx.addTestRemovalEvents(ctx, testID); err != nil {
+			return err
+		}
 		return tx.DeleteRow(ctx, test)
 	})
+	return err
+}
+
+// addTestRemovalEvents makes the other person's devices drop their cached result. It must precede
+// the deletion of testIDs, and without testIDs it covers all of the user's tests.
+func (tx *transaction) addTestRemovalEvents(ctx context.Context, testIDs ...uuid.UUID) error {
+	otherHalves, err := tx.ListOtherHalves(ctx, tx.user.ID, testIDs...)
+	for _, otherHalf := range otherHalves {
+		tx.addUserEvent(otherHalf.UserID, topicCompatibility, otherHalf.ID)
+	}
 	return err
 }
 
