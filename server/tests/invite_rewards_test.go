@@ -97,6 +97,18 @@ func TestAFailedAnalysisGrantsNoReward(t *testing.T) {
 	require.True(t, getInviteSummary(invitee.Client).HasPendingReward)
 }
 
+func TestAFailedScreenshotReadingGrantsNoReward(t *testing.T) {
+	server := harness.StartServer(t)
+	inviter, invitee := server.CreateFreeUser(), server.CreatePlusUser().CreateRelationship()
+	redeemInviteCode(invitee.Client, getInviteSummary(inviter).Code).RequireSuccess()
+	imageID := invitee.CreateImage()
+	server.SetModelMode(fake.ModeMalformed)
+
+	invitee.SendImages(imageID).RequireError(503, "model_failed")
+
+	require.False(t, inviter.GetQuota().IsPlus)
+}
+
 func TestASupportMessageGrantsNoReward(t *testing.T) {
 	server := harness.StartServer(t)
 	invitee := createInvitee(server, server.CreateFreeUser())
@@ -142,7 +154,7 @@ func TestTheRewardLimitCountsDeletedInviteesForThirtyDays(t *testing.T) {
 	for range 10 {
 		invitee := createInvitee(server, inviter)
 		invitee.CreateAnswer(nil)
-		deleteUserRow(server, invitee.Client)
+		invitee.Send("DELETE", "/me", nil).RequireSuccess()
 	}
 
 	server.Clock.AdvanceTime(29 * 24 * time.Hour)
@@ -157,7 +169,7 @@ func TestTheInviteeIsRewardedAfterTheInviterIsDeleted(t *testing.T) {
 	server := harness.StartServer(t)
 	inviter := server.CreateFreeUser()
 	invitee := createInvitee(server, inviter)
-	deleteUserRow(server, inviter)
+	inviter.Send("DELETE", "/me", nil).RequireSuccess()
 
 	invitee.CreateAnswer(nil)
 

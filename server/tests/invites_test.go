@@ -124,6 +124,14 @@ func TestAnAccountWithOnlyAFailedAnalysisCanRedeem(t *testing.T) {
 	redeemInviteCode(relationship.Client, getInviteSummary(server.CreateFreeUser()).Code).RequireSuccess()
 }
 
+func TestAnAccountWithOnlyAnImageUploadCanRedeem(t *testing.T) {
+	server := harness.StartServer(t)
+	relationship := server.CreatePlusUser().CreateRelationship()
+	relationship.CreateImage()
+
+	redeemInviteCode(relationship.Client, getInviteSummary(server.CreateFreeUser()).Code).RequireSuccess()
+}
+
 func TestRedemptionIsThrottledForAnHourAfterTenAttempts(t *testing.T) {
 	server := harness.StartServer(t)
 	client, code := server.CreateFreeUser(), getInviteSummary(server.CreateFreeUser()).Code
@@ -142,7 +150,7 @@ func TestDeletingTheInviteeLeavesAnAnonymousInvite(t *testing.T) {
 	invitee := createInvitee(server, inviter)
 	invitee.CreateAnswer(nil)
 
-	deleteUserRow(server, invitee.Client)
+	invitee.Send("DELETE", "/me", nil).RequireSuccess()
 
 	require.Equal(t, []string{"rewarded"}, listInviteStatuses(inviter))
 	require.NotContains(t, fmt.Sprint(server.DumpDatabase()), invitee.UserID.String())
@@ -154,7 +162,7 @@ func TestDeletingTheInviterLeavesNeitherTheirIDNorTheirCode(t *testing.T) {
 	createInvitee(server, inviter)
 	code := getInviteSummary(inviter).Code
 
-	deleteUserRow(server, inviter)
+	inviter.Send("DELETE", "/me", nil).RequireSuccess()
 
 	require.NotRegexp(t, inviter.UserID.String()+"|"+code, fmt.Sprint(server.DumpDatabase()))
 }

@@ -49,9 +49,10 @@ func (s *Store) CountInviterRewards(ctx context.Context, inviterID uuid.UUID, si
 	return countRows[model.Invite](s.newInviterQuery(ctx, inviterID).Where("inviter_rewarded_at > ?", since))
 }
 
-// HasChargedAnalysis reports whether the user ever completed an analysis, even a deleted one.
+// HasChargedAnalysis reports whether the user ever completed an analysis, even a deleted one. An
+// image upload is not one.
 func (s *Store) HasChargedAnalysis(ctx context.Context, userID uuid.UUID) (bool, error) {
-	dayCount, err := countRows[model.Usage](s.newUserQuery(ctx, userID).Where("replies + images + imports + draft_checks + reports > 0"))
+	dayCount, err := countRows[model.Usage](s.newUserQuery(ctx, userID).Where("replies + imports + draft_checks + reports > 0"))
 	return dayCount > 0, err
 }
 

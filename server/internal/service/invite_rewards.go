@@ -47,8 +47,9 @@ func (tx *transaction) findPendingInviterID(ctx context.Context) (uuid.UUID, err
 
 // grantInviteReward runs no query unless the user has a pending invite. The invitee is rewarded
 // even when the inviter is at the limit or has deleted their account.
-func (tx *transaction) grantInviteReward(ctx context.Context) error {
-	if !tx.user.HasPendingInvite {
+func (tx *transaction) grantInviteReward(ctx context.Context, chargedKind model.QuotaKind) error {
+	// An image is charged on upload, and the reading that follows it can still fail.
+	if !tx.user.HasPendingInvite || chargedKind == model.QuotaImages {
 		return nil
 	}
 	tx.user.HasPendingInvite = false
