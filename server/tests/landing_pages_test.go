@@ -1,6 +1,7 @@
 package tests
 
 import (
+	"net/url"
 	"strings"
 	"testing"
 
@@ -72,12 +73,34 @@ func TestALandingPageLinksOnlyToTheConfiguredStores(t *testing.T) {
 	require.NotContains(t, actual, "Google Play")
 }
 
-func TestATruncatedLinkHasNoLandingPage(t *testing.T) {
+func TestATruncatedLinkIsNotFound(t *testing.T) {
 	server := harness.StartServer(t)
 
 	for _, path := range []string{"/test/" + createWaitingTest(server).token[:20], "/invite/K7MQ4"} {
 		require.HTTPStatusCode(t, server.Handler.ServeHTTP, "GET", path, nil, 404)
 	}
+}
+
+func TestALinkWithTrailingPunctuationOpensTheSamePage(t *testing.T) {
+	server := harness.StartServer(t)
+
+	for _, path := range []string{"/test/" + createWaitingTest(server).token, "/invite/K7MQ4XPD"} {
+		for _, suffix := range []string{".", "،", "\u200f"} {
+			require.Equal(t, getLandingPage(server, path), getLandingPage(server, path+url.PathEscape(suffix)))
+		}
+	}
+}
+
+func TestTheLandingPageOfAReplacedLinkSuggestsAskingForANewOne(t *testing.T) {
+	server := harness.StartServer(t)
+	owner := createWaitingTest(server)
+	server.Clock.AdvanceTime(linkLifetime)
+	owner.Send("POST", owner.testPath+"/renewals", nil).RequireSuccess()
+
+	actual := getLandingPage(server, "/test/"+owner.token)
+
+	require.Contains(t, actual, "اللي أرسله لك يقدر يرسل رابط جديد")
+	require.NotContains(t, actual, "lammah://")
 }
 
 func TestADatabaseOutageIsNotReportedAsAnUnknownLink(t *testing.T) {

@@ -3,6 +3,7 @@ package api
 import (
 	"errors"
 	"net/http"
+	"regexp"
 	"strings"
 
 	"github.com/gin-gonic/gin"
@@ -14,6 +15,9 @@ import (
 	"lammah/internal/web"
 )
 
+// leadingCodePattern drops the punctuation or bidi mark that follows a link copied out of a message.
+var leadingCodePattern = regexp.MustCompile(`^[[:alnum:]]*`)
+
 // landingPages serves the public pages that a shared link opens. They name nobody.
 type landingPages struct {
 	config  config.Config
@@ -21,6 +25,7 @@ type landingPages struct {
 }
 
 // landingPageData is the input of both templates. Code is the invite code or the test's token.
+// LinkStatus is empty for an unknown token.
 type landingPageData struct {
 	BaseURL      string
 	PageURL      string
@@ -37,9 +42,11 @@ func (h Handler) addLandingPages(router *gin.Engine, config config.Config) {
 }
 
 func (p landingPages) renderCompatibilityPage(c *gin.Context) {
-	link, err := p.service.GetCompatibilityLink(c.Request.Context(), uuid.Nil, c.Param("token"))
+	token := strings.ToUpper(leadingCodePattern.FindString(c.Param("token")))
+	data := p.buildData(service.CompatibilityLinkPath, token)
+	link, err := p.service.GetCompatibilityLink(c.Request.Context(), uuid.Nil, token)
 	if errors.Is(err, model.ErrNotFound) {
-		writeNotFound(c)
+		web.RenderPage(c, http.StatusNotFound, "compatibility.html", data)
 		return
 	}
 	if err != nil {
@@ -47,7 +54,6 @@ func (p landingPages) renderCompatibilityPage(c *gin.Context) {
 		web.RenderPage(c, http.StatusServiceUnavailable, "unavailable.html", nil)
 		return
 	}
-	data := p.buildData(service.CompatibilityLinkPath, strings.ToUpper(c.Param("token")))
 	data.LinkStatus = link.Status
 	web.RenderPage(c, http.StatusOK, "compatibility.html", data)
 }
@@ -55,7 +61,7 @@ func (p landingPages) renderCompatibilityPage(c *gin.Context) {
 // renderInvitePage does not look the code up, which would let anyone test codes without the
 // throttle on redemption.
 func (p landingPages) renderInvitePage(c *gin.Context) {
-	code, isWellFormed := model.ParseInviteCode(c.Param("code"))
+	code, isWellFormed := model.ParseInviteCode(leadingCodePattern.FindString(c.Param("code")))
 	if !isWellFormed {
 		writeNotFound(c)
 		return
