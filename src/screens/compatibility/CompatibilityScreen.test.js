@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createErrorRoute } from "../../../tests/jest/mockApi";
 import { fillField, pressButton, pressControl, renderApp } from "../../../tests/jest/renderApp";
@@ -21,6 +21,14 @@ const renderTab = async (routes) => {
   const result = await renderApp({ routes });
   await pressControl("tab", "التوافق");
   return result;
+};
+
+const submitNewTest = async () => {
+  await pressButton("اختبار الأصحاب");
+  for (let questionNumber = 1; questionNumber <= 12; questionNumber++) {
+    await pressControl("radio", "غالبًا");
+    await pressButton(questionNumber < 12 ? "التالي" : "اعتماد إجاباتي");
+  }
 };
 
 test("Next is disabled until the question is answered", async () => {
@@ -46,11 +54,7 @@ test("a failed submission is retried with the same answers and requestId", async
   const { api } = await renderTab({
     "POST /compatibility-tests": createErrorRoute(500, "internal_error"),
   });
-  await pressButton("اختبار الأصحاب");
-  for (let questionNumber = 1; questionNumber <= 12; questionNumber++) {
-    await pressControl("radio", "غالبًا");
-    await pressButton(questionNumber < 12 ? "التالي" : "اعتماد إجاباتي");
-  }
+  await submitNewTest();
   await screen.findByText(/صار خلل عندنا/);
 
   await pressButton("اعتماد إجاباتي");
@@ -62,6 +66,31 @@ test("a failed submission is retried with the same answers and requestId", async
     context: "friends",
     answers: Array(12).fill(4),
   });
+});
+
+test("a submission that succeeds after the user has left clears the saved progress", async () => {
+  let resolveRequest;
+  await renderTab({
+    "POST /compatibility-tests": () => new Promise((resolve) => (resolveRequest = resolve)),
+  });
+  await submitNewTest();
+  await pressButton("رجوع");
+  await screen.findByText("وقفنا عند 12");
+
+  await act(async () => resolveRequest(waitingTest));
+
+  await waitFor(() => expect(screen.queryByText("وقفنا عند 12")).toBeNull());
+});
+
+test("a test that was deleted on another device is shown as not found", async () => {
+  await renderTab({
+    ...waitingRoutes,
+    "GET /compatibility-tests/test-1": createErrorRoute(404, "not_found"),
+  });
+
+  await pressButton(/ننتظر الطرف الثاني/);
+
+  expect(await screen.findByRole("heading", { name: "ما لقينا هالاختبار" })).toBeOnTheScreen();
 });
 
 test("resending a waiting test shares its link", async () => {

@@ -7,16 +7,18 @@ const NewTestScreen = ({ navigation, route }) => {
   const progress = useAnswerProgress(context);
   const createTest = useCreateTestMutation();
 
-  const submitAnswers = () =>
-    createTest.mutate(
-      { requestId: progress.requestId, context, answers: progress.answers },
-      {
-        onSuccess: (test) => {
-          navigation.replace("CompatibilityTest", { testId: test.id });
-          progress.clearProgress();
-        },
-      },
-    );
+  // onSuccess is skipped once the user has left the screen, and the progress is cleared even then.
+  const submitAnswers = async () => {
+    try {
+      await createTest.mutateAsync(
+        { requestId: progress.requestId, context, answers: progress.answers },
+        { onSuccess: (test) => navigation.replace("CompatibilityTest", { testId: test.id }) },
+      );
+      progress.clearProgress();
+    } catch {
+      // Questionnaire shows createTest.error.
+    }
+  };
 
   return (
     <Questionnaire

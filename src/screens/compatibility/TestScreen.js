@@ -12,6 +12,7 @@ import ScreenHeader from "../../components/ScreenHeader";
 import { useRefreshControl } from "../../hooks/useRefreshControl";
 import { useTranslate } from "../../i18n";
 import { colors, gradients } from "../../theme";
+import ClosedLink from "./components/ClosedLink";
 import ExpiredTest from "./components/ExpiredTest";
 import TestResult from "./components/TestResult";
 import WaitingTest from "./components/WaitingTest";
@@ -19,9 +20,19 @@ import { useTestActions } from "./hooks/useTestActions";
 
 const TestScreen = ({ route }) => {
   const t = useTranslate();
+  const refreshControl = useRefreshControl();
   const testQuery = useCompatibilityTestQuery(route.params.testId);
   const test = testQuery.data;
   const { editLabel, deleteTest, openMenu, shareResult } = useTestActions(test);
+
+  // The cache still holds a test that was deleted on another device.
+  if (testQuery.error?.code === "not_found") {
+    return (
+      <Screen header={<ScreenHeader title={t("compatibility.title")} />}>
+        <ClosedLink status="unknown" />
+      </Screen>
+    );
+  }
 
   const header = (
     <ScreenHeader
@@ -36,7 +47,7 @@ const TestScreen = ({ route }) => {
   );
 
   return (
-    <Screen gradient={gradients.roseScreen} header={header} refreshControl={useRefreshControl()}>
+    <Screen gradient={gradients.roseScreen} header={header} refreshControl={refreshControl}>
       <QueryView query={testQuery} skeletonHeights={[200, 130, 150]}>
         {({ status }) => (
           <>
