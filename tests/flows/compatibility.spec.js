@@ -96,6 +96,28 @@ test("a partner is told when someone else answered first", async ({ app, server,
   await expect(app.getControl("heading", "الرابط مستخدم من قبل")).toBeVisible();
 });
 
+test("an open result is removed when the other person deletes their account", async ({
+  app,
+  server,
+  user,
+}) => {
+  const owner = await server.createUser();
+  const sentTest = await createCompatibilityTest(owner);
+  await answerCompatibilityTest(user, sentTest);
+  await app.launch({ user, link: sentTest.link });
+  await app.getText("نتيجتكم").waitFor();
+
+  await owner.callApi("DELETE", "/me");
+
+  await expect(app.getControl("heading", "انحذف من الطرف الثاني")).toBeVisible();
+});
+
+test("the welcome screen tells a signed-out partner that their test follows", async ({ app }) => {
+  await app.launch({ link: "lammah://test/MFRGG2" });
+
+  await expect(app.getText("نفتحه لك بعد الدخول على طول.")).toBeVisible();
+});
+
 test("an expired test is resent with a link that works", async ({ app, server, user }) => {
   await createCompatibilityTest(user);
   await server.advanceClock(7 * 24);

@@ -74,6 +74,13 @@ test("each state of a link", async ({ app, page, server, user, captureScreen }) 
   await captureScreen("landing-compatibility");
   await page.goto(expiredTest.linkUrl);
   await captureScreen("landing-compatibility-expired");
+  await page.goto(usedTest.linkUrl);
+  await captureScreen("landing-compatibility-used");
+  await page.goto(`${server.url}/test/MFRGG2`);
+  await captureScreen("landing-compatibility-unknown");
+  await app.launch({ link: openTest.link });
+  await app.getText("وصلك اختبار توافق").waitFor();
+  await captureScreen("compatibility-link-signed-out");
   for (const [state, { link }, buttonName] of [
     ["open", openTest, "نبدأ"],
     ["expired", expiredTest, "اختبار جديد"],
@@ -85,4 +92,22 @@ test("each state of a link", async ({ app, page, server, user, captureScreen }) 
     await app.getButton(buttonName).waitFor();
     await captureScreen(`compatibility-link-${state}`);
   }
+});
+
+test("a link that is loading", async ({ app, page, user, captureScreen }) => {
+  await interruptRequests(page, /compatibility-links/, "hang");
+  await app.launch({ user, link: "lammah://test/MFRGG2" });
+  await app.getButton("رجوع").waitFor();
+  await captureScreen("compatibility-link-loading");
+});
+
+test("a submission while offline", async ({ app, user, captureScreen }) => {
+  await app.launch({ user });
+  await app.pressControl("tab", "التوافق");
+  await app.restartOffline();
+  await app.pressControl("tab", "التوافق");
+  await captureScreen("compatibility-offline");
+  await app.pressButton("اختبار الأهل");
+  await submitAnswers(app, OWNER_ANSWERS);
+  await captureScreen("compatibility-question-offline");
 });

@@ -20,6 +20,9 @@ test("the invitee's path", async ({ app, page, server, user, captureScreen }) =>
   const { code, linkUrl } = await (await server.createUser()).callApi("GET", "/invites/summary");
   await page.goto(linkUrl);
   await captureScreen("landing-invite");
+  await app.launch({ link: `lammah://invite/${code}` });
+  await app.getText("وصلك رمز دعوة").waitFor();
+  await captureScreen("invite-signed-out");
   await app.launch({ user, link: "lammah://invite/K7MQ4XPD" });
   await app.pressButton("تفعيل الدعوة");
   await captureScreen("invite-entry-error");

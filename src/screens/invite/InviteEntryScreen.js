@@ -1,4 +1,5 @@
 import Gift from "lucide-react-native/icons/gift";
+import { Platform } from "react-native";
 
 import { useRedeemInviteCodeMutation } from "../../api/invites";
 import CodeEntryForm from "../../components/CodeEntryForm";
@@ -9,8 +10,12 @@ import { useTranslate } from "../../i18n";
 import { colors, gradients } from "../../theme";
 import { extractInviteCodes } from "../../utils/sharedCodes";
 
+// Android ignores "ascii-capable", and would open the Arabic keyboard.
+const LATIN_KEYBOARD_TYPE = Platform.select({ ios: "ascii-capable", android: "visible-password" });
+
 /** An invite link opens it with `code` filled in. */
 const InviteEntryScreen = ({ navigation, route }) => {
+  const linkedCode = route.params?.code;
   const t = useTranslate();
   const redeemCode = useRedeemInviteCodeMutation();
 
@@ -34,7 +39,7 @@ const InviteEntryScreen = ({ navigation, route }) => {
     <CodeEntryForm
       icon={Gift}
       texts={{
-        title: t("invite.entry.title"),
+        title: t(linkedCode ? "invite.link.title" : "invite.entry.title"),
         body: t("invite.entry.body"),
         field: t("invite.entry.field"),
         submit: t("invite.entry.submit"),
@@ -42,8 +47,8 @@ const InviteEntryScreen = ({ navigation, route }) => {
         ambiguous: t("invite.entry.ambiguous"),
       }}
       autoCapitalize="characters"
-      keyboardType="ascii-capable"
-      initialText={route.params?.code}
+      keyboardType={LATIN_KEYBOARD_TYPE}
+      initialText={linkedCode}
       extractCodes={extractInviteCodes}
       onSubmit={redeemCode.mutateAsync}
     />

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { createErrorRoute } from "../../../tests/jest/mockApi";
 import { fillField, pressButton, renderApp } from "../../../tests/jest/renderApp";
@@ -75,4 +76,13 @@ test.each([
   });
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test("the code field requests the platform's Latin keyboard", async () => {
+  const expected = Platform.OS === "android" ? "visible-password" : "ascii-capable";
+  await renderInviteScreen({});
+
+  await pressButton(/عندك رمز دعوة؟/);
+
+  expect(await screen.findByLabelText("رمز الدعوة أو رابطها")).toHaveProp("keyboardType", expected);
 });
