@@ -24,7 +24,7 @@ const Root = () => {
           <SignedInRoot pendingRoute={pendingRoute} />
         ) : (
           <NavigationRoot>
-            <SignInStack />
+            <SignInStack pendingRouteName={pendingRoute?.name} />
           </NavigationRoot>
         )}
       </ErrorBoundary>

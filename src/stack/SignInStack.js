@@ -6,9 +6,11 @@ import WelcomeScreen from "../screens/auth/WelcomeScreen";
 
 const Stack = createNativeStackNavigator();
 
-const SignInStack = () => (
+const SignInStack = ({ pendingRouteName }) => (
   <Stack.Navigator screenOptions={{ headerShown: false }}>
-    <Stack.Screen name="Welcome" component={WelcomeScreen} />
+    <Stack.Screen name="Welcome">
+      {(props) => <WelcomeScreen {...props} pendingRouteName={pendingRouteName} />}
+    </Stack.Screen>
     <Stack.Screen name="Email" component={EmailScreen} />
     <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
   </Stack.Navigator>

@@ -115,7 +115,7 @@ func (tx *transaction) settleReservation(ctx context.Context, reservation model.
 	if err := tx.IncrementUsage(ctx, reservation); err != nil {
 		return err
 	}
-	return tx.grantInviteReward(ctx)
+	return tx.grantInviteReward(ctx, reservation.Kind)
 }
 
 func releaseReservation(ctx context.Context, store *repository.Store, userID, reservationID uuid.UUID) error {

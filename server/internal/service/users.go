@@ -64,6 +64,9 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 		if err := ignoreNotFound(tx.DeleteRow(ctx, &model.SignInCode{EmailDigest: s.computeDigest(tx.user.Email)})); err != nil {
 			return err
 		}
+		if err := tx.addTestRemovalEvents(ctx); err != nil {
+			return err
+		}
 		return tx.DeleteRow(ctx, &tx.user)
 	})
 }

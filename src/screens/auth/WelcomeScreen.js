@@ -10,18 +10,20 @@ import Screen from "../../components/Screen";
 import Wordmark from "../../components/Wordmark";
 import { useTranslate } from "../../i18n";
 import { colors, gradients, layout, spacing } from "../../theme";
+import PendingLinkNotice from "./components/PendingLinkNotice";
 import SampleReading from "./components/SampleReading";
 import { usePasskeySignIn } from "./hooks/usePasskeySignIn";
 
 // On a shorter phone the sample would push the headline under the buttons.
 const MIN_HEIGHT_FOR_SAMPLE = 640;
 
-const WelcomeScreen = ({ navigation }) => {
+const WelcomeScreen = ({ navigation, pendingRouteName }) => {
   const t = useTranslate();
   const { height } = useWindowDimensions();
   const { startSignIn, isSigningIn } = usePasskeySignIn();
   const footer = (
     <>
+      <PendingLinkNotice routeName={pendingRouteName} />
       <Button
         icon={Mail}
         label={t("auth.welcome.signInWithEmail")}
