@@ -154,6 +154,32 @@ func TestARenewalKeepsTheWholeReward(t *testing.T) {
 	}
 }
 
+func TestARewardGrantedBeforeALateRenewalKeepsItsLength(t *testing.T) {
+	server := harness.StartServer(t)
+	inviter := server.CreateFreeUser()
+	purchasePlan(server, inviter, model.PlanPlusMonthly)
+	renewal := server.AppStore.RenewSubscription()
+	server.Clock.SetTime(harness.StartTime.AddDate(0, 0, 50))
+	createInvitee(server, inviter).CreateAnswer(nil)
+
+	submitReceipt(inviter, renewal).RequireSuccess()
+
+	requirePlusExpiry(t, inviter, renewal.ExpiresAt.Add(72*time.Hour))
+}
+
+func TestARenewalAfterAnUnreportedPeriodKeepsTheWholeReward(t *testing.T) {
+	server := harness.StartServer(t)
+	client := createUserWithReward(server, 72*time.Hour)
+	purchasePlan(server, client, model.PlanPlusWeekly)
+	server.AppStore.RenewSubscription()
+	secondRenewal := server.AppStore.RenewSubscription()
+	server.Clock.SetTime(harness.StartTime.AddDate(0, 0, 15))
+
+	submitReceipt(client, secondRenewal).RequireSuccess()
+
+	requirePlusExpiry(t, client, secondRenewal.ExpiresAt.Add(72*time.Hour))
+}
+
 func TestAnExpiredPlanReturnsToTheFreeLimits(t *testing.T) {
 	server := harness.StartServer(t)
 	client := server.CreateFreeUser()

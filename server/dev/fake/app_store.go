@@ -78,7 +78,7 @@ func (s *AppStore) VerifyReceipt(_ context.Context, receipt string) (model.Billi
 }
 
 func (s *AppStore) issueReceipt(subscriptionID string, plan model.Plan, startsAt time.Time) StorePurchase {
-	period := model.BillingPeriod{SubscriptionID: subscriptionID, Plan: plan, StartsAt: startsAt, ExpiresAt: startsAt.Add(periodDurationsByPlan[plan])}
+	period := model.BillingPeriod{SubscriptionID: subscriptionID, Plan: plan, ExpiresAt: startsAt.Add(periodDurationsByPlan[plan])}
 	s.latestPurchase = StorePurchase{Receipt: "fake-receipt-" + uuid.NewString(), ExpiresAt: period.ExpiresAt}
 	s.periodsByReceipt[s.latestPurchase.Receipt] = period
 	return s.latestPurchase

@@ -6,9 +6,6 @@ import (
 	"github.com/google/uuid"
 )
 
-// maxRenewalGap is how long after one billing period the next can start and still continue it.
-const maxRenewalGap = time.Hour
-
 // ErrInvalidReceipt is what a purchase verifier returns for a receipt that its store did not issue.
 var ErrInvalidReceipt = NewError(KindUnprocessable, "invalid_receipt", "receipt was not issued by the store")
 
@@ -24,13 +21,12 @@ type Purchase struct {
 type BillingPeriod struct {
 	SubscriptionID string
 	Plan           Plan
-	StartsAt       time.Time
 	ExpiresAt      time.Time
 }
 
 // ApplyBillingPeriod extends the plan to the end of period and moves unused invite reward time
 // behind it. It returns false, changing nothing, when the plan already lasts that long.
-func (u *User) ApplyBillingPeriod(period BillingPeriod, now time.Time) bool {
+func (u *User) ApplyBillingPeriod(period BillingPeriod, isRenewal bool, now time.Time) bool {
 	var previousExpiry time.Time
 	if u.PlanExpiresAt != nil {
 		previousExpiry = *u.PlanExpiresAt
@@ -41,14 +37,16 @@ func (u *User) ApplyBillingPeriod(period BillingPeriod, now time.Time) bool {
 		return false
 	}
 
-	// A renewal that is reported late has paid for the days since previousExpiry, so they use no reward.
-	isRenewal := period.StartsAt.Before(previousExpiry.Add(maxRenewalGap))
-	unusedRewardStart := now
-	if isRenewal || previousExpiry.After(now) {
-		unusedRewardStart = previousExpiry
+	// A renewal that is reported late has paid for the time since previousExpiry, so that used no reward.
+	if !isRenewal {
+		unusedRewardStart := now
+		if previousExpiry.After(now) {
+			unusedRewardStart = previousExpiry
+		}
+		u.RewardDurationAfterPlan = u.GetPlusExpiry(now).Sub(unusedRewardStart)
 	}
-	if u.RewardExpiresAt != nil && u.RewardExpiresAt.After(unusedRewardStart) {
-		u.RewardExpiresAt = new(expiry.Add(u.RewardExpiresAt.Sub(unusedRewardStart)))
+	if u.RewardDurationAfterPlan > 0 {
+		u.RewardExpiresAt = new(expiry.Add(u.RewardDurationAfterPlan))
 	}
 	u.Plan, u.PlanExpiresAt = period.Plan, &expiry
 	return true

@@ -8,11 +8,13 @@ import (
 	"lammah/internal/model"
 )
 
-// GetOrCreatePurchase returns the purchase of newPurchase's subscription, which can belong to any
-// user, inserting newPurchase if there is none.
-func (s *Store) GetOrCreatePurchase(ctx context.Context, newPurchase model.Purchase) (model.Purchase, error) {
-	if err := s.newQuery(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&newPurchase).Error; err != nil {
-		return model.Purchase{}, err
-	}
-	return takeRow[model.Purchase](s.newQuery(ctx).Where("subscription_id = ?", newPurchase.SubscriptionID))
+// CreatePurchase inserts purchase, or returns false when any account already has its subscription.
+func (s *Store) CreatePurchase(ctx context.Context, purchase model.Purchase) (isCreated bool, err error) {
+	result := s.newQuery(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&purchase)
+	return result.RowsAffected == 1, result.Error
+}
+
+// GetPurchase returns the purchase of any user that has subscriptionID.
+func (s *Store) GetPurchase(ctx context.Context, subscriptionID string) (model.Purchase, error) {
+	return takeRow[model.Purchase](s.newQuery(ctx).Where("subscription_id = ?", subscriptionID))
 }

@@ -56,16 +56,20 @@ func (tx *transaction) grantBillingPeriod(ctx context.Context, period model.Bill
 	if !period.ExpiresAt.After(tx.now) {
 		return errReceiptExpired
 	}
-	purchase, err := tx.GetOrCreatePurchase(ctx, model.Purchase{SubscriptionID: period.SubscriptionID, UserID: tx.user.ID, CreatedAt: tx.now})
+	isNewSubscription, err := tx.CreatePurchase(ctx, model.Purchase{SubscriptionID: period.SubscriptionID, UserID: tx.user.ID, CreatedAt: tx.now})
+	if err != nil {
+		return err
+	}
+	purchase, err := tx.GetPurchase(ctx, period.SubscriptionID)
 	if err != nil {
 		return err
 	}
 	if purchase.UserID != tx.user.ID {
 		return errReceiptInUse
 	}
-	if isExtended := tx.user.ApplyBillingPeriod(period, tx.now); !isExtended {
+	if isExtended := tx.user.ApplyBillingPeriod(period, !isNewSubscription, tx.now); !isExtended {
 		return nil
 	}
 	tx.addEvent(topicQuota, tx.user.ID)
-	return tx.UpdateFields(ctx, &tx.user, "Plan", "PlanExpiresAt", "RewardExpiresAt")
+	return tx.UpdateFields(ctx, &tx.user, "Plan", "PlanExpiresAt", "RewardExpiresAt", "RewardDurationAfterPlan")
 }

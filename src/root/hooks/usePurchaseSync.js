@@ -1,3 +1,5 @@
+import { useEffect, useEffectEvent, useRef } from "react";
+
 import { useQuotaQuery, useSubmitReceiptMutation } from "../../api/quota";
 import { useServices } from "../../context/ServicesContext";
 import { useForegroundEffect } from "./useForegroundEffect";
@@ -15,8 +17,18 @@ export const usePurchaseSync = () => {
   const quota = useQuotaQuery().data;
   const submitReceipt = useSubmitReceiptMutation();
 
-  useForegroundEffect(async () => {
+  const uploadPurchase = async () => {
     const purchase = await billing.getStatus().catch(() => null);
     if (purchase && !isPurchaseApplied(purchase, quota)) submitReceipt.mutate(purchase.receipt);
-  });
+  };
+  useForegroundEffect(uploadPurchase);
+
+  // A billing period can also end while the app stays in the foreground.
+  const hasPlan = Boolean(quota?.planExpiresAt);
+  const hadPlan = useRef(hasPlan);
+  const uploadRenewal = useEffectEvent(uploadPurchase);
+  useEffect(() => {
+    if (hadPlan.current && !hasPlan) uploadRenewal();
+    hadPlan.current = hasPlan;
+  }, [hasPlan]);
 };
