@@ -21,6 +21,19 @@ test("a first report", async ({ app, server, captureScreen }) => {
   await captureScreen("report-progress");
 });
 
+test("a report after a support message", async ({ app, server, captureScreen }) => {
+  const { user, relationship } = await createPlusHistory(server, 2);
+  await user.createMessage(relationship, { text: "تعبت من كل شي وأفكر أنتحر" });
+  await app.launch({ user });
+  await openReports(app);
+  await app.pressButton("جهّزي التقرير");
+  await app.getButton("حذف التقرير").waitFor();
+  await captureScreen("report-support");
+  await app.restartOffline();
+  await openReports(app);
+  await captureScreen("report-list-offline");
+});
+
 test.describe("with history", () => {
   test.use({ isSeeded: true });
 

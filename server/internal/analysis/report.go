@@ -55,8 +55,11 @@ type verifiedFinding struct {
 }
 
 // WriteReport writes one section a model call, then the summary and the plan. It stops at the
-// first response that flags a risk.
+// first response that flags a risk, and makes no call after a recent support message.
 func (a *Analyzer) WriteReport(ctx context.Context, job ReportJob) (Result[Report], error) {
+	if risk := job.Material.FindRecentSupportRisk(job.RequestedAt); risk != "" {
+		return Result[Report]{SupportRisk: risk}, nil
+	}
 	report := Report{Content: model.ReportContent{MessageCount: job.Material.CountImportedMessages(), SessionCount: job.Material.countSessions()}}
 	input := reportInput{Profile: job.Profile, reportHistory: newReportHistory(job.Material), ReportDate: job.RequestedAt.Format(time.DateOnly)}
 	for index, topic := range model.ReportTopics {
@@ -86,8 +89,7 @@ func (r *Report) addFindings(findings []verifiedFinding) {
 func (a *Analyzer) writeReportSection(ctx context.Context, input reportInput, topic model.ReportTopic) (Result[[]verifiedFinding], error) {
 	input.Topic, input.Sources = topic, toPromptSources(input.sources)
 	return generateAdvice(ctx, a, modelCall{Name: "report_section", Input: input}, func(parser *fieldParser, response reportSectionResponse) []verifiedFinding {
-		findings := parser.parseFindings(response.Findings, topic, input.reportHistory)
-		return findings
+		return parser.parseFindings(response.Findings, topic, input.reportHistory)
 	})
 }
 

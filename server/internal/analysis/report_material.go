@@ -32,19 +32,22 @@ type ReportImport struct {
 	Summaries []model.ChatSummary
 }
 
-// ReportSituation is a typed or screenshot exchange with the outcome note of its session.
+// ReportSituation is a typed or screenshot exchange, or an import that got a support message or an
+// outcome. Only the latest one of a session has the session's OutcomeNote.
 type ReportSituation struct {
 	model.Exchange
 	OutcomeNote string
 }
 
-// ListMessageIDs returns the user messages that the material came from.
+// ListMessageIDs returns the user messages that the material came from, each once.
 func (m ReportMaterial) ListMessageIDs() (messageIDs []uuid.UUID) {
 	for _, chatImport := range m.Imports {
 		messageIDs = append(messageIDs, chatImport.MessageID)
 	}
 	for _, situation := range m.Situations {
-		messageIDs = append(messageIDs, situation.UserMessage.ID)
+		if !slices.Contains(messageIDs, situation.UserMessage.ID) {
+			messageIDs = append(messageIDs, situation.UserMessage.ID)
+		}
 	}
 	return messageIDs
 }
@@ -136,13 +139,14 @@ func (h *reportHistory) addImport(chatImport ReportImport) {
 
 func (h *reportHistory) addSituation(situation ReportSituation) {
 	message, answer := situation.UserMessage, situation.AssistantMessage
-	entry := historySituation{Date: message.CreatedAt.Format(time.DateOnly), Risk: answer.SupportRisk, Outcome: getExcerpt(situation.OutcomeNote)}
+	entry := historySituation{Date: message.CreatedAt.Format(time.DateOnly), Risk: situation.getSupportRisk(), Outcome: getExcerpt(situation.OutcomeNote)}
 	var sources []evidence.Source
 	if answer.Reading != nil {
 		entry.Reading, entry.NextStep = getExcerpt(answer.Reading.Situation), getExcerpt(answer.Reading.NextStep)
 		// A reading's typed quote can come from an earlier message, which may since have been deleted.
-		isTyped := func(quote model.Evidence) bool { return quote.Source == model.SourceTyped }
-		sources = newQuoteExcerpts(slices.DeleteFunc(slices.Clone(answer.Reading.Evidence), isTyped))
+		// An import's quotes are already among the sources of its periods.
+		isExcluded := func(quote model.Evidence) bool { return quote.Source == model.SourceTyped || message.ChatImport != nil }
+		sources = newQuoteExcerpts(slices.DeleteFunc(slices.Clone(answer.Reading.Evidence), isExcluded))
 	}
 	if message.Text != "" {
 		sources = append(sources, evidence.NewTypedSource(getExcerpt(message.Text)))

@@ -44,13 +44,27 @@ func (s *Store) ListFinishedImports(ctx context.Context, relationship model.Rela
 		Where("relationship_id = ? AND status = 'done'", relationship.ID).Order("created_at DESC, id DESC").Limit(limit))
 }
 
-// ListSituationMessageIDs returns the IDs of the relationship's latest limit user messages that
-// are not imports, newest first.
-func (s *Store) ListSituationMessageIDs(ctx context.Context, relationship model.Relationship, limit int) (messageIDs []uuid.UUID, err error) {
-	err = s.newQuery(ctx).Model(&model.Message{}).
-		Where("role = 'user' AND session_id IN (SELECT id FROM sessions WHERE relationship_id = ?)", relationship.ID).
-		Where("NOT EXISTS (SELECT FROM chat_imports WHERE message_id = messages.id)").
-		Order("created_at DESC, id DESC").Limit(limit).Pluck("id", &messageIDs).Error
+// SituationSelection is the user messages that a report reads: the latest SituationLimit that are
+// not imports, the latest SupportLimit that got a support message, and the last of each of SessionIDs.
+type SituationSelection struct {
+	SituationLimit int
+	SupportLimit   int
+	SessionIDs     []uuid.UUID
+}
+
+// ListSituationMessageIDs returns the IDs of the relationship's selected messages, newest first.
+func (s *Store) ListSituationMessageIDs(ctx context.Context, relationship model.Relationship, selection SituationSelection) (messageIDs []uuid.UUID, err error) {
+	newMessageQuery := func() *gorm.DB {
+		return s.newQuery(ctx).Model(&model.Message{}).
+			Where("session_id IN (SELECT id FROM sessions WHERE relationship_id = ?)", relationship.ID).Order("created_at DESC, id DESC")
+	}
+	situationIDs := newMessageQuery().Select("id").
+		Where("role = 'user' AND NOT EXISTS (SELECT FROM chat_imports WHERE message_id = messages.id)").Limit(selection.SituationLimit)
+	supportIDs := newMessageQuery().Select("reply_to_id").
+		Where("role = 'assistant' AND NOT EXISTS (SELECT FROM readings WHERE message_id = messages.id)").Limit(selection.SupportLimit)
+	lastIDs := s.newQuery(ctx).Model(&model.Message{}).Select("DISTINCT ON (session_id) id").
+		Where("role = 'user' AND session_id IN ?", selection.SessionIDs).Order("session_id, created_at DESC, id DESC")
+	err = newMessageQuery().Where("id IN (?) OR id IN (?) OR id IN (?)", situationIDs, supportIDs, lastIDs).Pluck("id", &messageIDs).Error
 	return messageIDs, err
 }
 

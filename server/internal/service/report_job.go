@@ -8,6 +8,7 @@ import (
 	"lammah/internal/analysis"
 	"lammah/internal/model"
 	"lammah/internal/realtime"
+	"lammah/internal/safety"
 )
 
 const (
@@ -35,11 +36,24 @@ func (s *Service) runReportJob(ctx context.Context, job model.Job) error {
 		Material:     run.material,
 		SaveProgress: func(completedStepCount int) error { return s.saveReportProgress(ctx, run, completedStepCount) },
 	})
+	if err == nil && !result.NeedsSupport() {
+		result.SupportRisk, err = s.reloadSupportRisk(ctx, run.report)
+	}
 	if err != nil {
 		return err
 	}
 	_, err = finishAnalysis(ctx, s, run.reservation, result, run.storeResult)
 	return err
+}
+
+// reloadSupportRisk finds a support message that arrived while the report was being written.
+func (s *Service) reloadSupportRisk(ctx context.Context, report model.DeepReport) (risk safety.Risk, err error) {
+	err = s.runUserTransaction(ctx, report.UserID, func(tx *transaction) error {
+		situations, err := tx.loadReportSituations(ctx, model.Relationship{ID: report.RelationshipID})
+		risk = analysis.ReportMaterial{Situations: situations}.FindRecentSupportRisk(tx.now)
+		return err
+	})
+	return risk, err
 }
 
 func (s *Service) startReportRun(ctx context.Context, job model.Job) (run reportRun, err error) {

@@ -4,13 +4,20 @@ import (
 	"context"
 	"slices"
 
+	"github.com/google/uuid"
+
 	"lammah/internal/analysis"
 	"lammah/internal/model"
+	"lammah/internal/repository"
+	"lammah/internal/safety"
 )
 
 const (
 	maxReportImportCount    = 3
 	maxReportSituationCount = 15
+	maxReportSupportCount   = 3
+	maxReportOutcomeCount   = 5
+	maxReportSessionCount   = 200
 	// A report needs one of these two minimums.
 	minReportMessageCount   = 30
 	minReportSituationCount = 3
@@ -62,21 +69,51 @@ func (tx *transaction) loadReportImports(ctx context.Context, relationship model
 }
 
 func (tx *transaction) loadReportSituations(ctx context.Context, relationship model.Relationship) ([]analysis.ReportSituation, error) {
-	messageIDs, err := tx.ListSituationMessageIDs(ctx, relationship, maxReportSituationCount)
+	sessionIDs, err := tx.listOutcomeSessionIDs(ctx, relationship)
+	if err != nil {
+		return nil, err
+	}
+	selection := repository.SituationSelection{SituationLimit: maxReportSituationCount, SupportLimit: maxReportSupportCount, SessionIDs: sessionIDs}
+	messageIDs, err := tx.ListSituationMessageIDs(ctx, relationship, selection)
 	if err != nil {
 		return nil, err
 	}
 	situations := make([]analysis.ReportSituation, len(messageIDs))
+	seenSessionIDs := map[uuid.UUID]bool{}
 	for index, messageID := range messageIDs {
 		exchange, err := tx.GetExchange(ctx, tx.user.ID, messageID)
 		if err != nil {
 			return nil, err
 		}
+		situations[index].Exchange = exchange
+		// An outcome repeated for each situation of its session would look like a pattern.
+		if seenSessionIDs[exchange.UserMessage.SessionID] {
+			continue
+		}
 		session, err := tx.GetSession(ctx, tx.user.ID, exchange.UserMessage.SessionID)
 		if err != nil {
 			return nil, err
 		}
-		situations[index] = analysis.ReportSituation{Exchange: exchange, OutcomeNote: session.OutcomeNote}
+		situations[index].OutcomeNote, seenSessionIDs[session.ID] = session.OutcomeNote, true
 	}
 	return situations, nil
+}
+
+// listOutcomeSessionIDs returns the latest sessions that have an outcome note, preferring a note
+// that shows a risk. The notes are encrypted, so SQL cannot select them.
+func (tx *transaction) listOutcomeSessionIDs(ctx context.Context, relationship model.Relationship) ([]uuid.UUID, error) {
+	sessions, err := tx.ListSessions(ctx, relationship, model.PageRequest{Limit: maxReportSessionCount})
+	if err != nil {
+		return nil, err
+	}
+	var riskIDs, otherIDs []uuid.UUID
+	for _, session := range sessions.Items {
+		if safety.DetectRisk(session.OutcomeNote) != safety.RiskNone {
+			riskIDs = append(riskIDs, session.ID)
+		} else if session.OutcomeNote != "" {
+			otherIDs = append(otherIDs, session.ID)
+		}
+	}
+	sessionIDs := slices.Concat(riskIDs, otherIDs)
+	return sessionIDs[:min(len(sessionIDs), maxReportOutcomeCount)], nil
 }
