@@ -5,6 +5,9 @@ import { useDraft } from "../hooks/useDraft";
 import { useTranslate } from "../i18n";
 import { useServices } from "./ServicesContext";
 
+// Android's passcode screen is another activity, whose result can arrive just before "active".
+const FOREGROUND_TIMEOUT_MS = 1500;
+
 const AppLockContext = createContext(null);
 
 export const useAppLock = () => useContext(AppLockContext);
@@ -17,8 +20,11 @@ export const AppLockProvider = ({ children }) => {
   const [isLocked, setIsLocked] = useState(isEnabled);
   const shouldPrompt = useRef(isEnabled);
   const isPrompting = useRef(false);
+  const isInBackground = useRef(false);
+  const unlockDeadline = useRef(0);
 
   const authenticateOwner = async () => {
+    if (isPrompting.current) return false;
     isPrompting.current = true;
     try {
       // Only the owner can remove the passcode, and without one the lock could never open again.
@@ -32,10 +38,17 @@ export const AppLockProvider = ({ children }) => {
     }
   };
 
-  const unlockApp = () => authenticateOwner().then((isOwner) => isOwner && setIsLocked(false));
+  const unlockApp = async () => {
+    if (!(await authenticateOwner())) return;
+    // An owner who left the app during the prompt must not unlock it for whoever opens it next.
+    if (isInBackground.current) unlockDeadline.current = performance.now() + FOREGROUND_TIMEOUT_MS;
+    else setIsLocked(false);
+  };
 
   const changeEnabled = async (nextIsEnabled) => {
-    if (await authenticateOwner()) setIsEnabled(nextIsEnabled);
+    if (!(await authenticateOwner())) return;
+    setIsEnabled(nextIsEnabled);
+    setIsLocked(false);
   };
 
   const promptOnce = useEffectEvent(() => {
@@ -43,14 +56,17 @@ export const AppLockProvider = ({ children }) => {
     shouldPrompt.current = false;
   });
 
-  // The system prompt itself changes the app state, which must neither lock nor prompt again.
   const handleAppState = useEffectEvent((state) => {
-    if (isPrompting.current) return;
     if (state === "background") {
+      isInBackground.current = true;
+      // The system prompt can itself cause this state, and cancelling it must not open it again.
+      shouldPrompt.current = !isPrompting.current;
       Keyboard.dismiss();
-      shouldPrompt.current = true;
       setIsLocked(true);
     } else if (state === "active") {
+      isInBackground.current = false;
+      if (performance.now() < unlockDeadline.current) setIsLocked(false);
+      unlockDeadline.current = 0;
       promptOnce();
     }
   });

@@ -1,30 +1,21 @@
 import { screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
 
-import { pressButton, pressControl, renderApp, runAndSettle } from "../../../tests/jest/renderApp";
+import {
+  changeAppState,
+  deferNextCall,
+  enableLock,
+  leaveAndReturn,
+} from "../../../tests/jest/appLock";
+import { pressButton, pressControl, runAndSettle } from "../../../tests/jest/renderApp";
 
-const changeAppState = (state) =>
-  runAndSettle(() =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)),
-  );
-
-const enableLock = async (overrides) => {
-  AppState.addEventListener.mockClear();
-  const deviceLock = {
-    isAvailable: async () => true,
-    authenticateOwner: jest.fn(async () => true),
-    setAppSwitcherCover: jest.fn(),
-    ...overrides,
-  };
-  const { api, services } = await renderApp({ services: { deviceLock } });
-  await pressControl("tab", "الإعدادات");
-  await pressControl("switch", "قفل التطبيق");
-  deviceLock.authenticateOwner.mockClear().mockResolvedValue(false);
-  return { api, deviceLock, push: services.push };
-};
-
-const leaveAndReturn = async () => {
+/** Returns to the app delayMs after an unlock prompt succeeded in the background. */
+const authenticateInBackground = async (delayMs) => {
+  const { deviceLock } = await enableLock();
+  const resolvePrompt = deferNextCall(deviceLock.authenticateOwner);
+  await leaveAndReturn();
   await changeAppState("background");
+  await resolvePrompt(true);
+  await runAndSettle(() => jest.advanceTimersByTime(delayMs));
   await changeAppState("active");
 };
 
@@ -42,6 +33,39 @@ test("does not prompt again after the user cancels", async () => {
   await leaveAndReturn();
 
   await changeAppState("active");
+
+  expect(deviceLock.authenticateOwner).toHaveBeenCalledTimes(1);
+});
+
+test("stays locked when the owner left the app during a successful prompt", async () => {
+  await authenticateInBackground(5000);
+
+  expect(screen.getByText("لمّاح مقفل")).toBeOnTheScreen();
+});
+
+test("opens when the prompt itself sent the app to the background", async () => {
+  await authenticateInBackground(0);
+
+  expect(screen.queryByText("لمّاح مقفل")).toBeNull();
+});
+
+test("locks when the app is left during the prompt that turns the lock off", async () => {
+  const { deviceLock } = await enableLock();
+  const resolvePrompt = deferNextCall(deviceLock.authenticateOwner);
+  await pressControl("switch", "قفل التطبيق");
+
+  await leaveAndReturn();
+  await resolvePrompt(false);
+
+  expect(screen.getByText("لمّاح مقفل")).toBeOnTheScreen();
+});
+
+test("a press during the prompt opens no second prompt", async () => {
+  const { deviceLock } = await enableLock();
+  deferNextCall(deviceLock.authenticateOwner);
+  await leaveAndReturn();
+
+  await pressButton("فتح لمّاح");
 
   expect(deviceLock.authenticateOwner).toHaveBeenCalledTimes(1);
 });
@@ -73,7 +97,7 @@ test("only the owner can turn the lock off", async () => {
 });
 
 test("cannot be enabled on a phone without a passcode", async () => {
-  await enableLock({ isAvailable: async () => false });
+  await enableLock({ isAvailable: false });
 
   expect(screen.getByText(/القفل يحتاج رمز/)).toBeOnTheScreen();
   expect(screen.getByRole("switch", { name: "قفل التطبيق" })).not.toBeChecked();

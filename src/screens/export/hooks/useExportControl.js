@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
 
 import { useIsOnline } from "../../../api/connectivity";
 import { getCardExport, getReportExport, getSessionExport } from "../../../api/exports";
+import { useAppLock } from "../../../context/AppLockContext";
 import { useServices } from "../../../context/ServicesContext";
 import { useToast } from "../../../context/ToastContext";
 import { useAnalysisAccess } from "../../../hooks/useAnalysisAccess";
@@ -30,29 +32,38 @@ export const useExportControl = ({ kind, resourceId, relationship }) => {
   const showToast = useToast();
   const { fileSharing, pdfPrinter } = useServices();
   const { requirePlus } = useAnalysisAccess();
+  const { isLocked } = useAppLock();
 
-  const sharePdf = async () => {
+  const printPdf = async () => {
     const { getData, buildDocument } = EXPORTS_BY_KIND[kind];
     const [data, fonts] = await Promise.all([getData(resourceId), loadFonts(pdfPrinter)]);
-    const page = renderPage(buildDocument(data, relationship, t), fonts, t);
-    const fileName = `lammah-${kind}-${formatIsoDay(new Date())}`;
-    await fileSharing.shareFile(fileName, await pdfPrinter.printDocument(page));
+    return pdfPrinter.printDocument(renderPage(buildDocument(data, relationship, t), fonts, t));
   };
 
-  const { mutate, isPending } = useMutation({
-    mutationFn: sharePdf,
-    onError: ({ code }) =>
-      code === "plus_required"
-        ? navigation.navigate("Paywall", { reason: "exportLocked" })
-        : showToast(t("pdfExport.failed"), { isError: true }),
+  const showError = ({ code }) =>
+    code === "plus_required"
+      ? navigation.navigate("Paywall", { reason: "exportLocked" })
+      : showToast(t("pdfExport.failed"), { isError: true });
+
+  const printing = useMutation({ mutationFn: printPdf });
+  const pdf = printing.data;
+
+  const sharePdf = useEffectEvent(() => {
+    printing.reset();
+    fileSharing.shareFile(`lammah-${kind}-${formatIsoDay(new Date())}`, pdf).catch(showError);
   });
+
+  // The system draws its share sheet above the lock screen, so the PDF waits for the owner.
+  useEffect(() => {
+    if (pdf && !isLocked) sharePdf();
+  }, [pdf, isLocked]);
 
   return {
     label: t("pdfExport.action"),
-    isLoading: isPending,
+    isLoading: printing.isPending,
     isDisabled: !isOnline,
     onPress: async () => {
-      if (await requirePlus("exportLocked")) mutate();
+      if (await requirePlus("exportLocked")) printing.mutate(undefined, { onError: showError });
     },
   };
 };
