@@ -3,6 +3,7 @@ import Database from "lucide-react-native/icons/database";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Trash from "lucide-react-native/icons/trash";
 
+import { useIsOnline } from "../../api/connectivity";
 import { useQuotaQuery } from "../../api/quota";
 import Button from "../../components/Button";
 import ListRow from "../../components/ListRow";
@@ -29,6 +30,7 @@ const EffectRow = ({ name, ...rowProps }) => {
 
 const DeleteAccountScreen = () => {
   const t = useTranslate();
+  const isOnline = useIsOnline();
   const hasPaidPlan = Boolean(useQuotaQuery().data?.planExpiresAt);
   const { confirmation, setConfirmation, isConfirmed, isDeleting, deleteAccount } =
     useAccountDeletion();
@@ -36,7 +38,7 @@ const DeleteAccountScreen = () => {
     <Button
       variant="danger"
       label={t("accountDeletion.submit")}
-      isDisabled={!isConfirmed}
+      isDisabled={!isConfirmed || !isOnline}
       isLoading={isDeleting}
       onPress={deleteAccount}
     />
