@@ -27,7 +27,7 @@ test("a report after a support message", async ({ app, server, captureScreen }) 
   await app.launch({ user });
   await openReports(app);
   await app.pressButton("جهّزي التقرير");
-  await app.getButton("حذف التقرير").waitFor();
+  await app.getText(/كلام يخص السلامة/).waitFor();
   await captureScreen("report-support");
   await app.restartOffline();
   await openReports(app);

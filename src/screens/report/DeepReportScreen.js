@@ -3,6 +3,7 @@ import { useEffect } from "react";
 
 import { useDeepReportsQuery, useDeleteDeepReportMutation } from "../../api/deepReports";
 import { useRelationship } from "../../api/relationships";
+import Footnote from "../../components/Footnote";
 import IconButton from "../../components/IconButton";
 import OfflineNotice from "../../components/OfflineNotice";
 import Screen from "../../components/Screen";
@@ -53,7 +54,10 @@ const DeepReportScreen = ({ navigation, route }) => {
       {report.content ? (
         <ReportContent report={report} relationship={relationship} />
       ) : (
-        <SupportCard topic={report.supportRisk} />
+        <>
+          <Footnote text={t("report.replacedBySupport")} />
+          <SupportCard topic={report.supportRisk} />
+        </>
       )}
     </Screen>
   );
