@@ -47,6 +47,8 @@ type User struct {
 	// HasPendingInvite is set from the redemption of an invite code until its reward.
 	HasPendingInvite     bool
 	UnseenRewardDayCount int
+	// RewardDurationAfterPlan is the reward time, used or not, that a renewal moves behind itself.
+	RewardDurationAfterPlan time.Duration
 }
 
 // NewUser returns a free account with consent off.

@@ -91,9 +91,11 @@ func (tx *transaction) extendReward(ctx context.Context, user *model.User) error
 		user.UnseenRewardDayCount = 0 // Days that ran out unseen are not announced.
 	}
 	user.UnseenRewardDayCount += inviteRewardDayCount
-	user.RewardExpiresAt = new(user.GetPlusExpiry(tx.now).Add(inviteRewardDayCount * 24 * time.Hour))
+	const rewardDuration = inviteRewardDayCount * 24 * time.Hour
+	user.RewardExpiresAt = new(user.GetPlusExpiry(tx.now).Add(rewardDuration))
+	user.RewardDurationAfterPlan += rewardDuration
 	tx.addUserEvent(user.ID, topicQuota, user.ID)
-	return tx.UpdateFields(ctx, user, "RewardExpiresAt", "UnseenRewardDayCount")
+	return tx.UpdateFields(ctx, user, "RewardExpiresAt", "RewardDurationAfterPlan", "UnseenRewardDayCount")
 }
 
 // DismissRewardNotice records that the user has seen the announcement of their rewards.
