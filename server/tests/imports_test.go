@@ -2,6 +2,7 @@ package tests
 
 import (
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -88,4 +89,17 @@ func TestAnImportsReadingCanBeRegeneratedFromItsSummaries(t *testing.T) {
 
 	require.NotNil(t, actual.AssistantMessage.Reading.Evidence[0].Context)
 	require.Len(t, relationship.ListSnapshots(), 1)
+}
+
+func TestIndicatorsListOnlyTheLastTenSnapshots(t *testing.T) {
+	server := harness.StartServer(t)
+	relationship := server.CreateFreeUser().CreateRelationship()
+
+	for range 11 {
+		relationship.CreateImport(20)
+		server.RunJobs()
+		server.Clock.AdvanceTime(24 * time.Hour)
+	}
+
+	require.Len(t, relationship.ListSnapshots(), 10)
 }

@@ -84,3 +84,12 @@ func TestAnotherUsersRelationshipIsNotFound(t *testing.T) {
 
 	relationship.SendMessage(nil).RequireError(404, "not_found")
 }
+
+func TestAnAccountHasAtMostOneHundredRelationships(t *testing.T) {
+	client := harness.StartServer(t).CreateFreeUser()
+	for range 100 {
+		client.CreateRelationship()
+	}
+
+	postRelationship(client, "سعد", "friend", "").RequireError(409, "relationship_limit_reached")
+}

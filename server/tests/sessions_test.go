@@ -68,3 +68,12 @@ func TestDeletingTheOnlyReadingDeletesItsSession(t *testing.T) {
 
 	require.Empty(t, relationship.ListSessions())
 }
+
+func TestANewTopicClosesTheOpenSession(t *testing.T) {
+	relationship := harness.StartServer(t).CreateFreeUser().CreateRelationship()
+	sessionID := relationship.CreateAnswer(harness.Object{"text": "تضايقت اليوم", "helpStyle": "vent"}).SessionID
+
+	relationship.CreateAnswer(nil)
+
+	require.EqualValues(t, "closed", relationship.GetSession(sessionID).Status)
+}

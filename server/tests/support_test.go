@@ -75,3 +75,20 @@ func TestRegenerateDoesNotRestoreAFollowUpThatSupportCancelled(t *testing.T) {
 
 	require.Empty(t, listFollowUps(relationship.Client).Items)
 }
+
+func TestADetectedRiskIsNotStoredWithoutConsent(t *testing.T) {
+	relationship := harness.StartServer(t).CreateFreeUser().CreateRelationship()
+	relationship.UpdateUser(harness.Object{"consentAnalysis": false})
+
+	relationship.SendMessage(harness.Object{"text": selfHarmText}).RequireError(403, "consent_required")
+}
+
+func TestARiskInAnOutcomeNoteStaysOutOfTheMemory(t *testing.T) {
+	server := harness.StartServer(t)
+	relationship := server.CreateFreeUser().CreateRelationship()
+
+	setOutcome(relationship.Client, relationship.CreateAnswer(nil).SessionID, selfHarmText)
+	server.RunJobs()
+
+	require.NotContains(t, relationship.GetMemory(), selfHarmText)
+}

@@ -82,3 +82,16 @@ test("a token that expires soon is renewed", async () => {
 
   expect(store.getAccount().token).toBe(expected);
 });
+
+test("a late 401 for an earlier account does not sign out the current one", async () => {
+  const { store } = await signInWithDraft({
+    "GET /me": async (body, config) => {
+      await store.signIn(createToken("second"));
+      return createErrorRoute(401, "unauthorized")(body, config);
+    },
+  });
+
+  await receiveUnauthorized();
+
+  expect(store.getAccount().userId).toBe("second");
+});

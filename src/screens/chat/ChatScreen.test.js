@@ -105,3 +105,12 @@ test("a support message outside the Gulf gives guidance and no number", async ()
   expect(await screen.findByText(/رقم الطوارئ في البلد/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /اتصال:/ })).toBeNull();
 });
+
+test("with consent off, Send opens the consent screen and uploads nothing", async () => {
+  const { api } = await renderChat({ routes: { "GET /me": { ...user, consentAnalysis: false } } });
+
+  await sendText();
+
+  expect(screen.getByText("كلامك أمانة")).toBeOnTheScreen();
+  expect(api.listBodies(SEND_ROUTE)).toEqual([]);
+});
