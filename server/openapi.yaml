@@ -864,7 +864,7 @@ components:
     Limit:
       name: limit
       in: query
-      description: The page size, 20 when omitted.
+      description: The page size. When omitted it is 20, or 5 for reports.
       schema: { type: integer, minimum: 1, maximum: 100 }
     RequestId:
       name: requestId

@@ -10,7 +10,7 @@ import (
 type ruleSet struct {
 	rulesByRisk map[Risk][]*pattern
 	// phrases holds the phrases of every rule and context.
-	phrases         trieNode
+	phrases         *trie
 	patternCount    int
 	maxPhraseLength int
 }
@@ -48,7 +48,7 @@ func loadRuleSet(fileSystem fs.FS) (*ruleSet, error) {
 	if err != nil {
 		return nil, err
 	}
-	set := &ruleSet{rulesByRisk: map[Risk][]*pattern{}}
+	set := &ruleSet{phrases: newTrie(), rulesByRisk: map[Risk][]*pattern{}}
 	compiler := ruleCompiler{source: source, set: set, contexts: map[string]*contextPattern{}}
 	for name, definition := range source.Rules {
 		if definition.Risk != RiskSelfHarm && definition.Risk != RiskViolence {

@@ -17,14 +17,6 @@ func createRuleFiles(contents ...string) fstest.MapFS {
 	return fileSystem
 }
 
-func countNodes(node *trieNode) int {
-	nodeCount := 1
-	for _, child := range node.children {
-		nodeCount += countNodes(child)
-	}
-	return nodeCount
-}
-
 func TestLoadRuleSetRejectsInvalidRules(t *testing.T) {
 	const rule = "rules: {assault: {risk: violence, phrases: hit, unless: [cue]}}"
 	contentsByError := map[string][]string{
@@ -47,7 +39,7 @@ func TestLoadRuleSetRejectsInvalidRules(t *testing.T) {
 
 // Adjacent classes multiply, so one template can add seconds of start-up time.
 func TestEmbeddedRulesStayUnderNodeLimit(t *testing.T) {
-	assert.Less(t, countNodes(&embeddedRules.phrases), 200_000, "move part of the largest template into a context")
+	assert.Less(t, len(embeddedRules.phrases.patternIndexesByNode), 200_000, "move part of the largest template into a context")
 }
 
 func BenchmarkLoadRuleSet(b *testing.B) {

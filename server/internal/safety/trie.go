@@ -9,11 +9,28 @@ import (
 // clauseEndKey, as the last part of a rule phrase, matches the end of a clause.
 const clauseEndKey = "$"
 
-// trieNode is a node of a trie whose edges are normalized words.
-type trieNode struct {
-	children map[string]*trieNode
-	// patternIndexes identifies the patterns that have a phrase ending at this node.
-	patternIndexes []int
+// trieNode numbers a node of a trie.
+type trieNode int32
+
+// rootNode is no node's child, so findChild returns it when there is no such edge.
+const rootNode trieNode = 0
+
+type trieEdge struct {
+	parent trieNode
+	wordID int32
+}
+
+// trie has normalized words as its edges. They are in one map without pointers, which takes a
+// fraction of the memory of a map for each node.
+type trie struct {
+	idsByWord      map[string]int32
+	childrenByEdge map[trieEdge]trieNode
+	// patternIndexesByNode identifies the patterns that have a phrase ending at each node.
+	patternIndexesByNode [][]int
+}
+
+func newTrie() *trie {
+	return &trie{idsByWord: map[string]int32{}, childrenByEdge: map[trieEdge]trieNode{}, patternIndexesByNode: make([][]int, 1)}
 }
 
 // getPhraseKeys returns the trie edges of a rule phrase, which is words or a single emoji.
@@ -32,89 +49,30 @@ func getPhraseKeys(phrase string) []string {
 	return keys
 }
 
-func (node *trieNode) insertPhrase(keys []string, patternIndex int) {
+func (t *trie) findChild(parent trieNode, word string) trieNode {
+	return t.childrenByEdge[trieEdge{parent, t.idsByWord[word]}]
+}
+
+func (t *trie) addChild(parent trieNode, word string) trieNode {
+	if t.idsByWord[word] == 0 {
+		t.idsByWord[word] = int32(len(t.idsByWord) + 1)
+	}
+	child := trieNode(len(t.patternIndexesByNode))
+	t.patternIndexesByNode = append(t.patternIndexesByNode, nil)
+	t.childrenByEdge[trieEdge{parent, t.idsByWord[word]}] = child
+	return child
+}
+
+func (t *trie) insertPhrase(keys []string, patternIndex int) {
+	node := rootNode
 	for _, key := range keys {
-		if node.children == nil {
-			node.children = map[string]*trieNode{}
-		}
-		child, found := node.children[key]
-		if !found {
-			child = &trieNode{}
-			node.children[key] = child
+		child := t.findChild(node, key)
+		if child == rootNode {
+			child = t.addChild(node, key)
 		}
 		node = child
 	}
-	if !slices.Contains(node.patternIndexes, patternIndex) {
-		node.patternIndexes = append(node.patternIndexes, patternIndex)
+	if !slices.Contains(t.patternIndexesByNode[node], patternIndex) {
+		t.patternIndexesByNode[node] = append(t.patternIndexesByNode[node], patternIndex)
 	}
-}
-
-// span is an inclusive range of token indexes.
-type span struct {
-	first, last int
-	// hasConjunction is true if the phrase follows an attached و or ف, which starts a new clause.
-	hasConjunction bool
-}
-
-// scannedText is a text with the occurrences of every pattern's phrases.
-type scannedText struct {
-	tokens []token
-	// spansByPattern is indexed by pattern.index; each slice is sorted by span.first.
-	spansByPattern  [][]span
-	maxPhraseLength int
-}
-
-// scanText finds the phrases of all patterns in one pass over text.
-func (set *ruleSet) scanText(text string) *scannedText {
-	scanned := &scannedText{
-		tokens:          tokenizeText(text),
-		spansByPattern:  make([][]span, set.patternCount),
-		maxPhraseLength: set.maxPhraseLength,
-	}
-	for index, current := range scanned.tokens {
-		scanned.followWord(&set.phrases, span{first: index, last: index})
-		for _, emoji := range current.emoji {
-			scanned.visitNode(set.phrases.children[emoji], span{first: index, last: index})
-		}
-	}
-	return scanned
-}
-
-// followWord follows the word at phrase.last from node: as typed, without its inner vowels,
-// and without its attached conjunction.
-func (scanned *scannedText) followWord(node *trieNode, phrase span) {
-	word := scanned.tokens[phrase.last].word
-	scanned.visitNode(node.children[word], phrase)
-	if consonants, found := removeInnerVowels(word); found {
-		scanned.visitNode(node.children[consonants], phrase)
-	}
-	if remainder, found := cutConjunction(word); found {
-		if phrase.first == phrase.last {
-			phrase.hasConjunction = true
-		}
-		scanned.visitNode(node.children[remainder], phrase)
-	}
-}
-
-// visitNode records the phrases that end at node and continues with the next word.
-func (scanned *scannedText) visitNode(node *trieNode, phrase span) {
-	if node == nil {
-		return
-	}
-	for _, patternIndex := range node.patternIndexes {
-		scanned.spansByPattern[patternIndex] = append(scanned.spansByPattern[patternIndex], phrase)
-	}
-	if scanned.endsClause(phrase.last) {
-		scanned.visitNode(node.children[clauseEndKey], phrase)
-	}
-	if phrase.last+1 < len(scanned.tokens) {
-		phrase.last++
-		scanned.followWord(node, phrase)
-	}
-}
-
-// endsClause reports whether punctuation, an emoji or the end of the text follows the token at index.
-func (scanned *scannedText) endsClause(index int) bool {
-	tokens := scanned.tokens
-	return index+1 == len(tokens) || len(tokens[index].emoji) > 0 || tokens[index].clauseIndex != tokens[index+1].clauseIndex
 }

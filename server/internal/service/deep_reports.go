@@ -1,6 +1,7 @@
 package service
 
 import (
+	"cmp"
 	"context"
 	"errors"
 
@@ -9,12 +10,16 @@ import (
 	"lammah/internal/model"
 )
 
+// defaultReportPageSize is small because a page holds whole reports with their quotes.
+const defaultReportPageSize = 5
+
 // ListDeepReports returns one page of a relationship's reports, newest first. It needs no plan.
 func (s *Service) ListDeepReports(ctx context.Context, userID, relationshipID uuid.UUID, request model.PageRequest) (model.Page[model.DeepReport], error) {
 	relationship, err := s.store.GetRelationship(ctx, userID, relationshipID)
 	if err != nil {
 		return model.Page[model.DeepReport]{}, err
 	}
+	request.Limit = cmp.Or(request.Limit, defaultReportPageSize)
 	return s.store.ListReports(ctx, relationship, request)
 }
 

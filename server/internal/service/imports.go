@@ -14,6 +14,9 @@ import (
 	"lammah/internal/model"
 )
 
+// maxConcurrentUploadCount bounds memory: an archive takes many times its size while it is stored.
+const maxConcurrentUploadCount = 2
+
 var errImportExpired = model.NewError(model.KindConflict, "import_expired", "the import's messages were deleted; upload the chat again")
 
 // ImportInput is an uploaded chat archive.
@@ -48,6 +51,10 @@ func (s *Service) CreateImport(ctx context.Context, userID uuid.UUID, input Impo
 	if !user.ConsentAnalysis {
 		return chatImport, model.ErrConsentRequired
 	}
+	if err := s.uploadSlots.Acquire(ctx, 1); err != nil {
+		return chatImport, err
+	}
+	defer s.uploadSlots.Release(1)
 	archive, err := chatarchive.Read(input.Archive, user.GetLimits(s.getTime()).ImportMessageCount)
 	if err != nil {
 		return chatImport, err

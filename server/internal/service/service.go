@@ -67,6 +67,7 @@ type Service struct {
 	eventPublisher EventPublisher
 	observeAttempt func(analysis.Attempt)
 	jobModelSlots  *semaphore.Weighted
+	uploadSlots    *semaphore.Weighted
 	dispatches     sync.WaitGroup
 }
 
@@ -79,6 +80,7 @@ func New(config config.Config, dependencies Dependencies, infrastructure Infrast
 		jobQueue:       infrastructure.JobQueue,
 		eventPublisher: infrastructure.EventPublisher,
 		observeAttempt: infrastructure.ObserveAttempt,
+		uploadSlots:    semaphore.NewWeighted(maxConcurrentUploadCount),
 		jobModelSlots:  semaphore.NewWeighted(int64(config.LLM.Concurrency)),
 	}
 }
