@@ -31,7 +31,12 @@ const usage = `Usage: lammah <command>
 
 type command func(ctx context.Context, application *app.App, config config.Config) error
 
-var commands = map[string]command{"serve": addMetrics(serveRequests), "worker": addMetrics(runWorker), "migrate": applyMigrations, "rotate-key": rotateKey}
+var commands = map[string]command{
+	"serve":      requireMigrations(addMetrics(serveRequests)),
+	"worker":     requireMigrations(addMetrics(runWorker)),
+	"migrate":    applyMigrations,
+	"rotate-key": requireMigrations(rotateKey),
+}
 
 func main() {
 	if len(os.Args) != 2 || commands[os.Args[1]] == nil {
@@ -76,6 +81,20 @@ func createDependencies(config config.Config, logger *slog.Logger) (app.Dependen
 	return dependencies, nil
 }
 
+// requireMigrations refuses to call run while the database has a pending migration.
+func requireMigrations(run command) command {
+	return func(ctx context.Context, application *app.App, config config.Config) error {
+		fileNames, err := application.Store.ListPendingMigrations(ctx)
+		if err != nil {
+			return fmt.Errorf("list pending migrations: %w", err)
+		}
+		if len(fileNames) > 0 {
+			return fmt.Errorf("database at DATABASE_URL lacks migration %s; run `lammah migrate`", fileNames[0])
+		}
+		return run(ctx, application, config)
+	}
+}
+
 // addMetrics serves the metrics beside run when METRICS_ADDRESS is set.
 func addMetrics(run command) command {
 	return func(ctx context.Context, application *app.App, config config.Config) error {
@@ -108,8 +127,12 @@ func applyMigrations(ctx context.Context, application *app.App, _ config.Config)
 	return application.Store.ApplyMigrations(ctx)
 }
 
+// rotateKey prints the count only on success, because an operator removes the old key at a count of 0.
 func rotateKey(ctx context.Context, application *app.App, _ config.Config) error {
 	valueCount, err := application.Store.RotateEncryptionKey(ctx)
+	if err != nil {
+		return err
+	}
 	fmt.Printf("Re-encrypted %d values\n", valueCount)
-	return err
+	return nil
 }

@@ -1,9 +1,12 @@
 package main
 
 import (
+	"context"
 	"log/slog"
 	"net/http"
 	"net/http/httptest"
+	"os"
+	"path/filepath"
 	"strings"
 	"testing"
 	"time"
@@ -18,8 +21,8 @@ import (
 	"lammah/tests/harness"
 )
 
-// createProductionApp uses this command's own dependencies. No test calls the model or sends mail.
-func createProductionApp(t *testing.T) *app.App {
+// createUnmigratedApp uses this command's own dependencies. No test calls the model or sends mail.
+func createUnmigratedApp(t *testing.T) *app.App {
 	variables := devserver.ApplyDefaults(harness.CreateStorage(t).GetVariables())
 	variables["PUBLIC_BASE_URL"], variables["LLM_BASE_URL"] = "https://lammah.invalid", "https://model.invalid"
 	config, err := config.Load(variables)
@@ -29,6 +32,11 @@ func createProductionApp(t *testing.T) *app.App {
 	application, err := app.New(config, dependencies)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, application.Close()) })
+	return application
+}
+
+func createProductionApp(t *testing.T) *app.App {
+	application := createUnmigratedApp(t)
 	require.NoError(t, application.Store.ApplyMigrations(t.Context()))
 	return application
 }
@@ -61,4 +69,37 @@ func TestProductionHasNoDevRoute(t *testing.T) {
 			require.HTTPStatusCode(t, application.Handler.ServeHTTP, method, "/dev/"+path, nil, 404)
 		}
 	}
+}
+
+func TestACommandRefusesADatabaseWithPendingMigrations(t *testing.T) {
+	application := createUnmigratedApp(t)
+
+	for _, commandName := range []string{"rotate-key", "serve", "worker"} {
+		actual := commands[commandName](t.Context(), application, config.Config{HTTPAddress: "127.0.0.1:0"})
+
+		require.ErrorContains(t, actual, "lacks migration 0001_accounts.sql", commandName)
+	}
+}
+
+func TestACommandAcceptsAMigratedDatabase(t *testing.T) {
+	require.NoError(t, commands["rotate-key"](t.Context(), createProductionApp(t), config.Config{}))
+}
+
+func TestAFailedRotationPrintsNoCount(t *testing.T) {
+	application := createProductionApp(t)
+	output, err := os.Create(filepath.Join(t.TempDir(), "stdout"))
+	require.NoError(t, err)
+	defer output.Close()
+	cancelledCtx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	stdout := os.Stdout
+	os.Stdout = output
+	err = rotateKey(cancelledCtx, application, config.Config{})
+	os.Stdout = stdout
+
+	require.Error(t, err)
+	actual, err := os.ReadFile(output.Name())
+	require.NoError(t, err)
+	require.Empty(t, string(actual))
 }

@@ -44,25 +44,28 @@ func (s *Store) rotateColumn(ctx context.Context, target encryptedColumn) (value
 			return valueCount, err
 		}
 		for _, rowAddress := range rowAddresses {
-			if err := s.rotateValue(ctx, table, column, rowAddress); err != nil {
+			rowCount, err := s.rotateValue(ctx, table, column, rowAddress)
+			if err != nil {
 				return valueCount, err
 			}
-			valueCount++
+			valueCount += rowCount
 		}
 	}
 }
 
-func (s *Store) rotateValue(ctx context.Context, table clause.Table, column clause.Column, rowAddress string) error {
-	return s.RunTransaction(ctx, func(store *Store) error {
-		var row struct{ Ciphertext []byte }
-		err := store.newQuery(ctx).Raw("SELECT ? AS ciphertext FROM ? WHERE ctid = ?::tid FOR NO KEY UPDATE", column, table, rowAddress).Find(&row).Error
-		if err != nil || row.Ciphertext == nil {
-			return err
-		}
-		plaintext, err := s.keyring.Decrypt(row.Ciphertext)
-		if err != nil {
-			return err
-		}
-		return store.newQuery(ctx).Exec("UPDATE ? SET ? = ? WHERE ctid = ?::tid", table, column, s.keyring.Encrypt(plaintext), rowAddress).Error
-	})
+// rotateValue writes only over the ciphertext that it read, since a concurrent write can give
+// rowAddress to another row.
+func (s *Store) rotateValue(ctx context.Context, table clause.Table, column clause.Column, rowAddress string) (rowCount int, err error) {
+	var row struct{ Ciphertext []byte }
+	err = s.newQuery(ctx).Raw("SELECT ? AS ciphertext FROM ? WHERE ctid = ?::tid", column, table, rowAddress).Find(&row).Error
+	if err != nil || row.Ciphertext == nil {
+		return 0, err
+	}
+	plaintext, err := s.keyring.Decrypt(row.Ciphertext)
+	if err != nil {
+		return 0, err
+	}
+	result := s.newQuery(ctx).Exec("UPDATE ? SET ? = ? WHERE ctid = ?::tid AND ? = ?",
+		table, column, s.keyring.Encrypt(plaintext), rowAddress, column, row.Ciphertext)
+	return int(result.RowsAffected), result.Error
 }

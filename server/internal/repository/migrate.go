@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"io/fs"
+	"slices"
 
 	"github.com/go-gormigrate/gormigrate/v2"
 	"gorm.io/gorm"
@@ -11,15 +12,28 @@ import (
 	"lammah/migrations"
 )
 
+const migrationTableName = "schema_migrations"
+
+func listMigrationFiles() []string {
+	fileNames, _ := fs.Glob(migrations.Files, "*.sql") // Glob fails only on a malformed pattern.
+	return fileNames
+}
+
+// ListPendingMigrations returns the SQL files that the database lacks. It ignores the migrations
+// of a newer release, so that an older process can restart during a rollout.
+func (s *Store) ListPendingMigrations(ctx context.Context) (fileNames []string, err error) {
+	var appliedNames []string
+	if s.newQuery(ctx).Migrator().HasTable(migrationTableName) {
+		err = s.newQuery(ctx).Table(migrationTableName).Pluck("id", &appliedNames).Error
+	}
+	return slices.DeleteFunc(listMigrationFiles(), func(fileName string) bool { return slices.Contains(appliedNames, fileName) }), err
+}
+
 // ApplyMigrations applies the pending SQL files in one transaction. Its advisory lock makes
 // concurrent callers wait.
 func (s *Store) ApplyMigrations(ctx context.Context) error {
-	fileNames, err := fs.Glob(migrations.Files, "*.sql")
-	if err != nil {
-		return fmt.Errorf("list migrations: %w", err)
-	}
 	var steps []*gormigrate.Migration
-	for _, fileName := range fileNames {
+	for _, fileName := range listMigrationFiles() {
 		steps = append(steps, &gormigrate.Migration{
 			ID:      fileName,
 			Migrate: func(db *gorm.DB) error { return applyMigrationFile(db, fileName) },
@@ -29,7 +43,7 @@ func (s *Store) ApplyMigrations(ctx context.Context) error {
 		if err := db.Exec("SELECT pg_advisory_xact_lock(hashtext('migrations:' || current_schema()))").Error; err != nil {
 			return fmt.Errorf("acquire migration lock: %w", err)
 		}
-		return gormigrate.New(db, &gormigrate.Options{TableName: "schema_migrations"}, steps).Migrate()
+		return gormigrate.New(db, &gormigrate.Options{TableName: migrationTableName}, steps).Migrate()
 	})
 }
 
