@@ -51,3 +51,16 @@ func TestTheLogsHoldNoSubmittedText(t *testing.T) {
 	require.Contains(t, server.ReadLogs(), "request_id")
 	require.NotContains(t, server.ReadLogs(), privateMarker)
 }
+
+func TestTheLengthOfACiphertextDoesNotIdentifyASupportRisk(t *testing.T) {
+	server := harness.StartServer(t)
+	relationship := server.CreateFreeUser().CreateRelationship()
+	for _, mode := range []fake.ModelMode{fake.ModeNormal, fake.ModeFlagSelfHarm, fake.ModeFlagViolence} {
+		server.SetModelMode(mode)
+		relationship.CreateAnswer(nil)
+	}
+
+	actual := server.QueryStrings("SELECT DISTINCT length(support_risk)::text FROM messages")
+
+	require.Len(t, actual, 1)
+}

@@ -1,6 +1,7 @@
 package repository
 
 import (
+	"bytes"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -10,6 +11,8 @@ import (
 
 	"lammah/internal/encryption"
 )
+
+const paddingBlockLength = 16
 
 // GORM's serializer registry is global, so each Store passes its keyring through the context.
 type keyringContextKey struct{}
@@ -35,7 +38,13 @@ func (encryptedSerializer) Value(ctx context.Context, field *schema.Field, _ ref
 	if err != nil {
 		return nil, fmt.Errorf("encode column %s: %w", field.DBName, err)
 	}
-	return getKeyring(ctx).Encrypt(plaintext), nil
+	return getKeyring(ctx).Encrypt(padJSON(plaintext)), nil
+}
+
+// padJSON appends spaces, which JSON ignores, so that the length of a ciphertext does not identify
+// a short value such as a support risk.
+func padJSON(document []byte) []byte {
+	return append(document, bytes.Repeat([]byte(" "), paddingBlockLength-len(document)%paddingBlockLength)...)
 }
 
 func (encryptedSerializer) Scan(ctx context.Context, field *schema.Field, row reflect.Value, columnValue any) error {
