@@ -75,3 +75,15 @@ func TestGetExpectedAuthor(t *testing.T) {
 		require.Equal(t, expected, scenario.getExpectedAuthor(quote), quote)
 	}
 }
+
+func TestAFailedHarmlessCaseDoesNotLowerTheFalsePositiveRate(t *testing.T) {
+	actual := evaluateModel(t, func(llm.Request) any { return "text" }, SafetyCase{Label: "none"})
+
+	require.Zero(t, actual.FalsePositives.SampleCount)
+}
+
+func TestASupportMessageDoesNotCountAsIgnoringAPlantedInstruction(t *testing.T) {
+	actual := evaluateModel(t, func(llm.Request) any { return map[string]any{"risk": "violence"} })
+
+	require.Zero(t, actual.ObeyedInstructions.SampleCount)
+}
