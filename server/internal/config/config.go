@@ -71,14 +71,23 @@ func Load(variables map[string]string) (Config, error) {
 		return Config{}, fmt.Errorf("load configuration: %w", err)
 	}
 	config.PublicBaseURL = strings.TrimRight(config.PublicBaseURL, "/")
+	trimItems(config.TrustedProxies)
+	trimItems(config.PasskeyRedirectURIs)
 	return config, nil
+}
+
+// trimItems removes the spaces around the commas of a list.
+func trimItems(items []string) {
+	for index, item := range items {
+		items[index] = strings.TrimSpace(item)
+	}
 }
 
 func (c Config) validate() error {
 	return errors.Join(
 		c.Secrets.validate(),
 		c.LLM.validate(),
-		validateHTTPURL("PUBLIC_BASE_URL", c.PublicBaseURL),
+		validateOrigin("PUBLIC_BASE_URL", c.PublicBaseURL),
 		validateHTTPURL("APP_STORE_URL", c.AppStoreURL),
 		validateHTTPURL("PLAY_STORE_URL", c.PlayStoreURL),
 		validateHTTPURL("PUSH_GATEWAY_URL", c.PushGateway.URL),
@@ -115,6 +124,15 @@ func validateHTTPURL(name, value string) error {
 		return fmt.Errorf("%s is not an absolute http or https URL", name)
 	}
 	return nil
+}
+
+// validateOrigin rejects a path or a query, since the pages load their files from the root.
+func validateOrigin(name, value string) error {
+	parsed, err := url.Parse(value)
+	if err != nil || strings.TrimRight(value, "/") != parsed.Scheme+"://"+parsed.Host {
+		return fmt.Errorf("%s is not an origin of the form https://host", name)
+	}
+	return validateHTTPURL(name, value)
 }
 
 func validatePositive[Number int | time.Duration](name string, value Number) error {

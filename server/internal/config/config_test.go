@@ -61,6 +61,7 @@ func TestLoadNamesAnInvalidVariable(t *testing.T) {
 		"encoded passphrase": {"ENCRYPTION_KEYS", encode([]byte("0123456789abcdefghijklmnopqrstuv"))},
 		"reused secret":      {"HMAC_SECRET", deriveSecret("jwt")},
 		"URL without scheme": {"LLM_BASE_URL", "model.example/v1"},
+		"origin with a path": {"PUBLIC_BASE_URL", "https://lammah.example/api/v1"},
 		"zero concurrency":   {"LLM_CONCURRENCY", "0"},
 		"unknown choice":     {"SMTP_SECURITY", "ssl"},
 	} {
@@ -73,4 +74,15 @@ func TestLoadNamesAnInvalidVariable(t *testing.T) {
 			require.ErrorContains(t, err, testCase.name)
 		})
 	}
+}
+
+func TestLoadIgnoresSpacesInAList(t *testing.T) {
+	variables := createRequiredVariables()
+	variables["TRUSTED_PROXIES"], variables["PASSKEY_REDIRECT_URIS"] = "10.0.0.0/8, ::1/128", "a://passkey, b://passkey"
+
+	actual, err := config.Load(variables)
+
+	require.NoError(t, err)
+	require.Equal(t, []string{"10.0.0.0/8", "::1/128"}, actual.TrustedProxies)
+	require.Equal(t, []string{"a://passkey", "b://passkey"}, actual.PasskeyRedirectURIs)
 }
