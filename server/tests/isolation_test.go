@@ -68,3 +68,19 @@ func TestAReadWithoutAnIDIgnoresOtherUsersData(t *testing.T) {
 
 	require.Equal(t, expected, readBodies())
 }
+
+func TestAMessageCannotJoinAnotherUsersSession(t *testing.T) {
+	server := harness.StartServer(t)
+	sessionID := server.CreateAccount().CreateAnswer(nil).SessionID
+
+	actual := server.CreateAccount().CreateAnswer(harness.Object{"sessionId": sessionID})
+
+	require.NotEqual(t, sessionID, actual.SessionID)
+}
+
+func TestAMessageCannotClaimAnotherUsersImage(t *testing.T) {
+	server := harness.StartServer(t)
+	imageID := server.CreateAccount().CreateImage()
+
+	server.CreateAccount().SendImages(imageID).RequireError(409, "image_expired")
+}
