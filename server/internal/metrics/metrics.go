@@ -32,7 +32,7 @@ func New(store *repository.Store) *Metrics {
 	registry.MustRegister(collectors.NewGoCollector(), collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}), queueCollector{store})
 	factory := promauto.With(registry)
 	factory.NewCounterFunc(
-		prometheus.CounterOpts{Name: "lammah_database_queries_total", Help: "Statements that returned rows."},
+		prometheus.CounterOpts{Name: "lammah_database_queries_total", Help: "Row-returning statements and their subqueries."},
 		func() float64 { return float64(store.GetQueryCount()) },
 	)
 	return &Metrics{

@@ -24,7 +24,8 @@ func (s *Store) ClearPushToken(ctx context.Context, pushToken string) error {
 	return s.newQuery(ctx).Model(&model.AuthSession{}).Where("push_token = ?", pushToken).Update("push_token", "").Error
 }
 
-// DeleteExpiredRows deletes the auth sessions, sign-in codes and throttle counters that ended by now.
+// DeleteExpiredRows deletes the auth sessions, codes, passkey ceremonies and throttle counters that
+// ended by now.
 func (s *Store) DeleteExpiredRows(ctx context.Context, now time.Time) error {
 	for _, entity := range []any{&model.AuthSession{}, &model.SignInCode{}, &model.ThrottleCounter{}, &model.PasskeyCeremony{}, &model.PasskeyCode{}} {
 		if err := s.newQuery(ctx).Where("expires_at <= ?", now).Delete(entity).Error; err != nil {

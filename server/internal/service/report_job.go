@@ -123,7 +123,7 @@ func (r reportRun) storeResult(ctx context.Context, tx *transaction, result anal
 
 // storeReportSupport stores a support message, which cancels the relationship's pending follow-up.
 func (tx *transaction) storeReportSupport(ctx context.Context, report model.DeepReport) error {
-	if err := tx.CloseOtherSessions(ctx, model.Session{RelationshipID: report.RelationshipID}, model.SessionAwaitingFollowUp); err != nil {
+	if err := tx.cancelFollowUp(ctx, model.Session{RelationshipID: report.RelationshipID}); err != nil {
 		return err
 	}
 	tx.addEvent(topicFollowUps, report.RelationshipID)
