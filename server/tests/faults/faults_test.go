@@ -92,6 +92,19 @@ func TestAnImportFinishesAfterPostgreSQLCrashesAndRestarts(t *testing.T) {
 	require.Equal(t, []int{4, 100}, []int{actual.Imports, actual.Replies})
 }
 
+func TestAReadingIsChargedOnceAfterPostgreSQLCrashesDuringItsModelCall(t *testing.T) {
+	cluster := startCluster(t)
+	relationship, request := cluster.createRelationship(), harness.Object{"requestId": uuid.New()}
+	cluster.RunDuringModelCall(func() { cluster.postgres.Stop(syscall.SIGQUIT) })
+
+	relationship.SendMessage(request).RequireError(500, "internal_error")
+	cluster.postgres.Start()
+
+	cluster.WaitUntil(func() bool { return relationship.SendMessage(request).Status == http.StatusCreated })
+	require.Len(t, cluster.DumpTable("readings"), 1)
+	require.Equal(t, 99, relationship.GetQuota().Remaining.Replies)
+}
+
 func TestTypedReadingsAndHistoryWorkWithoutRedis(t *testing.T) {
 	cluster := startCluster(t)
 	relationship := cluster.createRelationship()
@@ -102,7 +115,25 @@ func TestTypedReadingsAndHistoryWorkWithoutRedis(t *testing.T) {
 	require.Len(t, relationship.ListSessions(), 1)
 }
 
-func TestJobsFinishAfterRedisReturnsEmpty(t *testing.T) {
+func TestAnImportFinishesAfterRedisLosesItsTask(t *testing.T) {
+	cluster := startCluster(t)
+	relationship := cluster.createRelationship()
+	for _, worker := range cluster.workers {
+		worker.Stop(syscall.SIGKILL)
+	}
+	chatImport := relationship.CreateImport(120)
+	cluster.apis[0].Stop(syscall.SIGTERM) // It exits only after it has enqueued the task.
+
+	cluster.redis.Stop(syscall.SIGKILL)
+	cluster.redis.Start()
+	cluster.workers[0].Start()
+
+	relationship.Client = relationship.ConnectTo(cluster.apis[1])
+	cluster.waitForImport(relationship, chatImport, "done")
+	require.Equal(t, 4, relationship.GetQuota().Remaining.Imports)
+}
+
+func TestJobsCreatedWithoutRedisFinishAfterItReturns(t *testing.T) {
 	cluster := startCluster(t)
 	relationship := cluster.createRelationship()
 	cluster.redis.Stop(syscall.SIGKILL)
