@@ -15,7 +15,6 @@ export const browserChatFiles = {
       deleteCopy: () => {},
     };
   },
-  deletePickedCopies: () => {},
   takeSharedFile: async () => {
     const file = sharedFile;
     sharedFile = null;

@@ -23,6 +23,7 @@ export const createBrowserServices = (defaultApiUrl) => ({
   chatFiles: browserChatFiles,
   DatePicker: BrowserDatePicker,
   // The browser holds picked files in memory only.
+  deleteOrphanedFiles: async () => {},
   deleteTemporaryFiles: async () => {},
   deviceLock: browserDeviceLock,
   encryptedStorage: createEncryptedStorage(secureStorage),

@@ -13,9 +13,11 @@ import SignedInRoot from "./SignedInRoot";
 const Root = () => {
   const account = useAccount();
   const pendingRoute = usePendingRoute();
-  const { chatFiles } = useServices();
+  const { deleteOrphanedFiles } = useServices();
 
-  useEffect(() => chatFiles.deletePickedCopies(), [chatFiles]);
+  useEffect(() => {
+    deleteOrphanedFiles();
+  }, [deleteOrphanedFiles]);
 
   return (
     <QueryProvider key={account?.userId} storage={account?.storage}>

@@ -34,3 +34,9 @@ test("a render error offers a restart instead of closing the app", async () => {
   expect(await screen.findByText("باقي 10 ردود")).toBeOnTheScreen();
   consoleError.mockRestore();
 });
+
+test("deletes orphaned files at launch", async () => {
+  const { services } = await renderApp({ token: null });
+
+  expect(services.deleteOrphanedFiles).toHaveBeenCalledTimes(1);
+});

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { clearSharedPayloads, getResolvedSharedPayloadsAsync } from "expo-sharing";
 
 import { deleteTemporaryFile } from "./temporaryFiles";
@@ -13,7 +13,6 @@ import { deleteTemporaryFile } from "./temporaryFiles";
  * @typedef {object} ChatFiles
  * @property {() => Promise<ChatFile | null>} pickFile Resolves to null when the user cancels.
  * @property {() => Promise<ChatFile | null>} takeSharedFile Resolves to null when the share holds no file.
- * @property {() => void} deletePickedCopies Deletes any copy that an interrupted import left.
  */
 
 const CHAT_FILE_NAME = /\.(txt|zip|json)$/i;
@@ -45,9 +44,5 @@ export const chatFiles = {
     if (uri) return createChatFile(uri, clearSharedPayloads);
     clearSharedPayloads();
     return null;
-  },
-  deletePickedCopies: () => {
-    const directory = new Directory(Paths.cache, "DocumentPicker");
-    if (directory.exists) directory.delete();
   },
 };

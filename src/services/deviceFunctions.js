@@ -9,13 +9,14 @@ import { links } from "./links";
 import { createPasskeyBrowser } from "./passkeyBrowser";
 import { pdfPrinter } from "./pdfPrinter";
 import { secureStorage } from "./secureStorage";
-import { deleteTemporaryFile, deleteTemporaryFiles } from "./temporaryFiles";
+import { deleteOrphanedFiles, deleteTemporaryFile, deleteTemporaryFiles } from "./temporaryFiles";
 
 /** The services that need only the phone itself, and no store or push credentials. */
 export const deviceFunctions = {
   captureImage,
   chatFiles,
   DatePicker,
+  deleteOrphanedFiles,
   deleteTemporaryFiles,
   deviceLock,
   encryptedStorage: createEncryptedStorage(secureStorage),

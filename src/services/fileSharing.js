@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+import { SHARED_DIRECTORY_NAME } from "./temporaryFiles";
+
 /**
  * @typedef {object} FileContent
  * @property {string} base64
@@ -16,7 +18,7 @@ import { shareAsync } from "expo-sharing";
 const RETENTION_MS = 60 * 60 * 1000;
 
 // Each file has its own subdirectory, named with its creation time in epoch milliseconds.
-const getSharedDirectory = () => new Directory(Paths.cache, "shared");
+const getSharedDirectory = () => new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
 
 /** @type {FileSharing} */
 export const fileSharing = {

@@ -8,8 +8,8 @@ import { launchImageLibraryAsync } from "expo-image-picker";
  * @property {number} height
  *
  * @typedef {object} ImagePicker
- * @property {(maxCount: number) => Promise<PickedImage[]>} pickImages Leaves no file behind. Older
- *   Android pickers can return more than maxCount.
+ * @property {(maxCount: number) => Promise<PickedImage[]>} pickImages Leaves no file behind. A
+ *   browser's picker can return more than maxCount.
  */
 
 const MAX_WIDTH = 1080;

@@ -17,8 +17,9 @@ export const createMemoryStorage = () => {
 export const createTestServices = (overrides) => ({
   apiUrl: "http://api.test",
   billing,
-  chatFiles: { pickFile: jest.fn(), takeSharedFile: jest.fn(), deletePickedCopies: jest.fn() },
+  chatFiles: { pickFile: jest.fn(), takeSharedFile: jest.fn() },
   DatePicker,
+  deleteOrphanedFiles: jest.fn(),
   deleteTemporaryFiles: jest.fn(),
   encryptedStorage: createMemoryStorage(),
   fileSharing: { shareFile: jest.fn(), deleteExpiredFiles: jest.fn() },

@@ -14,7 +14,7 @@ const pickFile = async (text, { byteCount = text.length, routes } = {}) => {
   };
   await renderApp({
     routes,
-    services: { chatFiles: { pickFile: async () => file, deletePickedCopies: jest.fn() } },
+    services: { chatFiles: { pickFile: async () => file } },
   });
   await pressButton("استيراد محادثة");
   await pressButton(/نورة/);
