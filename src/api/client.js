@@ -15,9 +15,14 @@ class ApiError extends Error {
   }
 }
 
-const convertError = ({ code, message, response }) => {
+// Android reports an expired timeout as a network error, so the elapsed time also counts.
+const hasTimedOut = ({ code, config }) =>
+  code === "ETIMEDOUT" || (code === "ERR_NETWORK" && Date.now() - config.sentAt >= config.timeout);
+
+const convertError = (axiosError) => {
+  const { message, response } = axiosError;
   if (response?.data?.error?.code) return new ApiError(response.data.error);
-  if (code === "ETIMEDOUT") return new ApiError({ code: "timeout", message });
+  if (hasTimedOut(axiosError)) return new ApiError({ code: "timeout", message });
   if (response?.status === 413) return new ApiError({ code: "payload_too_large", message });
   const isUnreachable = !response || GATEWAY_STATUSES.includes(response.status);
   return new ApiError({ code: isUnreachable ? "offline" : "internal_error", message });
@@ -40,6 +45,8 @@ export const setCredentials = (nextCredentials) => {
   credentials = nextCredentials;
   client.defaults.headers.common.Authorization = credentials && `Bearer ${credentials.token}`;
 };
+
+client.interceptors.request.use((config) => Object.assign(config, { sentAt: Date.now() }));
 
 client.interceptors.response.use(
   (response) => response.data,
