@@ -42,9 +42,11 @@ export const monitorConnectivity = (apiUrl) => {
   // NetInfo's own reachability check would contact a third party.
   configure({ reachabilityShouldRun: () => false });
   const unsubscribeFromNetwork = addEventListener(() => probeServer());
-  const appStateSubscription = AppState.addEventListener("change", (state) =>
-    focusManager.setFocused(state === "active"),
-  );
+  const appStateSubscription = AppState.addEventListener("change", (state) => {
+    focusManager.setFocused(state === "active");
+    // The system drops connections in the background, so an earlier probe's result is obsolete.
+    if (state === "active") probeServer();
+  });
 
   return () => {
     cancelProbe();
