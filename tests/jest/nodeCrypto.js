@@ -1,5 +1,5 @@
 // The part of expo-crypto that the app uses, on Node's Web Crypto, since Jest has no native modules.
-import { randomBytes, randomUUID, subtle } from "node:crypto";
+import { createHash, getRandomValues, randomBytes, randomUUID, subtle } from "node:crypto";
 
 const createKey = async (bytes) => ({
   cryptoKey: await subtle.importKey("raw", bytes, "AES-GCM", false, ["encrypt", "decrypt"]),
@@ -29,4 +29,10 @@ export const aesEncryptAsync = async (plaintext, { cryptoKey }) => {
 export const aesDecryptAsync = async ({ iv, ciphertext }, { cryptoKey }) =>
   new Uint8Array(await subtle.decrypt({ name: "AES-GCM", iv }, cryptoKey, ciphertext));
 
-export { randomUUID };
+export const CryptoDigestAlgorithm = { SHA256: "sha256" };
+export const CryptoEncoding = { BASE64: "base64" };
+
+export const digestStringAsync = async (algorithm, text, { encoding }) =>
+  createHash(algorithm).update(text).digest(encoding);
+
+export { getRandomValues, randomUUID };
