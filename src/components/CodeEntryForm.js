@@ -1,8 +1,8 @@
-import { getStringAsync } from "expo-clipboard";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import { useController, useForm } from "react-hook-form";
 
 import { useErrorText } from "../hooks/useErrorText";
+import { usePasteText } from "../hooks/usePasteText";
 import { useTranslate } from "../i18n";
 import { colors, gradients } from "../theme";
 import Button from "./Button";
@@ -31,12 +31,17 @@ const CodeEntryForm = ({
     defaultValues: { text: initialText },
   });
 
-  const validate = (text) => {
+  const validateText = (text) => {
     const codeCount = extractCodes(text).length;
     if (codeCount === 0) return texts.missing;
     return codeCount === 1 || texts.ambiguous;
   };
-  const { field, fieldState } = useController({ control, name: "text", rules: { validate } });
+  const { field, fieldState } = useController({
+    control,
+    name: "text",
+    rules: { validate: validateText },
+  });
+  const pasteText = usePasteText(field.onChange);
 
   const submitForm = handleSubmit(async ({ text }) => {
     try {
@@ -72,7 +77,7 @@ const CodeEntryForm = ({
         variant="secondary"
         icon={ClipboardPaste}
         label={t("common.paste")}
-        onPress={async () => field.onChange((await getStringAsync()) || field.value)}
+        onPress={pasteText}
       />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { getStringAsync } from "expo-clipboard";
 import { Platform } from "react-native";
 
 import { createErrorRoute } from "../../../tests/jest/mockApi";
@@ -85,4 +86,14 @@ test("the code field requests the platform's Latin keyboard", async () => {
   await pressButton(/عندك رمز دعوة؟/);
 
   expect(await screen.findByLabelText("رمز الدعوة أو رابطها")).toHaveProp("keyboardType", expected);
+});
+
+test("Paste reports a clipboard that cannot be read", async () => {
+  getStringAsync.mockRejectedValue(new Error("read clipboard: permission denied"));
+  await renderApp({ routes: { "GET /invites/summary": summary } });
+  await pressButton("عندك رمز دعوة؟");
+
+  await pressButton("لصق");
+
+  expect(await screen.findByText(/ما لقينا نص منسوخ/)).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import { getStringAsync } from "expo-clipboard";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import Eraser from "lucide-react-native/icons/eraser";
 import { StyleSheet, View } from "react-native";
@@ -9,7 +8,7 @@ import Card from "../../../components/Card";
 import Chip from "../../../components/Chip";
 import ConfirmSheet from "../../../components/ConfirmSheet";
 import { useSheet } from "../../../context/SheetContext";
-import { useToast } from "../../../context/ToastContext";
+import { usePasteText } from "../../../hooks/usePasteText";
 import { useTranslate } from "../../../i18n";
 import { colors, layout, radii, spacing } from "../../../theme";
 import { isBlank } from "../../../utils/text";
@@ -19,15 +18,8 @@ import { formatDraftLength, isDraftTooLong } from "../draftLength";
 const DraftField = ({ draft, onChange }) => {
   const t = useTranslate();
   const showSheet = useSheet();
-  const showToast = useToast();
+  const pasteDraft = usePasteText(onChange);
   const isTooLong = isDraftTooLong(draft);
-
-  const pasteDraft = async () => {
-    // A refused paste permission reads the same as an empty clipboard.
-    const text = await getStringAsync().catch(() => "");
-    if (isBlank(text)) showToast(t("draftCheck.emptyClipboard"), { isError: true });
-    else onChange(text.trim());
-  };
 
   const clearDraft = async () => {
     const sheetProps = { title: t("draftCheck.clearTitle"), confirmLabel: t("draftCheck.clear") };
@@ -46,12 +38,7 @@ const DraftField = ({ draft, onChange }) => {
       />
       <View style={styles.actions}>
         {isBlank(draft) ? (
-          <Chip
-            isSelected
-            icon={ClipboardPaste}
-            label={t("draftCheck.paste")}
-            onPress={pasteDraft}
-          />
+          <Chip isSelected icon={ClipboardPaste} label={t("common.paste")} onPress={pasteDraft} />
         ) : (
           <Chip icon={Eraser} label={t("draftCheck.clear")} onPress={clearDraft} />
         )}
