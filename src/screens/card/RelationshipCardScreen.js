@@ -5,6 +5,7 @@ import { useState } from "react";
 import { useLatestImportQuery } from "../../api/imports";
 import { useRelationship } from "../../api/relationships";
 import FadeIn from "../../components/FadeIn";
+import ImportPrompt from "../../components/ImportPrompt";
 import OfflineNotice from "../../components/OfflineNotice";
 import QueryView from "../../components/QueryView";
 import RowGroup from "../../components/RowGroup";
@@ -13,7 +14,6 @@ import ScreenHeader from "../../components/ScreenHeader";
 import SwitchRow from "../../components/SwitchRow";
 import { useTranslate } from "../../i18n";
 import { getRoleLabel } from "../../utils/relationships";
-import ImportPrompt from "../chatImport/components/ImportPrompt";
 import CardActions from "./components/CardActions";
 import RelationshipCard from "./components/RelationshipCard";
 

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useIndicatorsQuery } from "../../api/indicators";
 import Footnote from "../../components/Footnote";
+import ImportPrompt from "../../components/ImportPrompt";
 import ListRow from "../../components/ListRow";
 import OfflineNotice from "../../components/OfflineNotice";
 import QueryView from "../../components/QueryView";
@@ -17,7 +18,6 @@ import RowGroup from "../../components/RowGroup";
 import { useRefreshControl } from "../../hooks/useRefreshControl";
 import { useTranslate } from "../../i18n";
 import { colors, layout, spacing } from "../../theme";
-import ImportPrompt from "../chatImport/components/ImportPrompt";
 import GaugeGrid from "./components/GaugeGrid";
 import SignalCard from "./components/SignalCard";
 import TrendCard from "./components/TrendCard";

@@ -5,11 +5,11 @@ import Plus from "lucide-react-native/icons/plus";
 import { useQuotaQuery } from "../../../api/quota";
 import IconButton from "../../../components/IconButton";
 import MenuSheet from "../../../components/MenuSheet";
+import PlusPill from "../../../components/PlusPill";
 import { useSheet } from "../../../context/SheetContext";
 import { useStartAnalysis } from "../../../hooks/useStartAnalysis";
 import { useTranslate } from "../../../i18n";
 import { colors } from "../../../theme";
-import PlusPill from "../../export/components/PlusPill";
 
 const AttachButton = ({ relationshipId, isDisabled, canPickImages, onPickImages }) => {
   const t = useTranslate();

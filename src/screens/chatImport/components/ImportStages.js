@@ -1,11 +1,7 @@
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import { ActivityIndicator, View } from "react-native";
-
-import AppText from "../../../components/AppText";
 import Card from "../../../components/Card";
+import ProgressStep from "../../../components/ProgressStep";
 import { useTranslate } from "../../../i18n";
-import { colors, layout } from "../../../theme";
+import { layout } from "../../../theme";
 
 // The upload finishes the first two. The job then reads and verifies chunk by chunk.
 const FINISHED_STAGES = ["received", "counted"];
@@ -16,20 +12,14 @@ const ImportStages = ({ isRunning }) => {
   return (
     <Card style={layout.column}>
       {FINISHED_STAGES.map((stage) => (
-        <View key={stage} style={layout.row}>
-          <CircleCheck size={20} color={colors.positive} />
-          <AppText color={colors.textSecondary}>{t(`chatImport.progress.stages.${stage}`)}</AppText>
-        </View>
+        <ProgressStep key={stage} label={t(`chatImport.progress.stages.${stage}`)} isFinished />
       ))}
       {JOB_STAGES.map((stage) => (
-        <View key={stage} style={layout.row}>
-          {isRunning ? (
-            <ActivityIndicator aria-hidden color={colors.accent} />
-          ) : (
-            <Circle size={20} color={colors.textMuted} />
-          )}
-          <AppText variant="label">{t(`chatImport.progress.stages.${stage}`)}</AppText>
-        </View>
+        <ProgressStep
+          key={stage}
+          label={t(`chatImport.progress.stages.${stage}`)}
+          isRunning={isRunning}
+        />
       ))}
     </Card>
   );

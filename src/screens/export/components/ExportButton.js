@@ -2,8 +2,8 @@ import Download from "lucide-react-native/icons/download";
 
 import { useQuotaQuery } from "../../../api/quota";
 import Button from "../../../components/Button";
+import PlusPill from "../../../components/PlusPill";
 import { useExportControl } from "../hooks/useExportControl";
-import PlusPill from "./PlusPill";
 
 /** Takes the options of useExportControl. A free user sees that export needs Plus. */
 const ExportButton = ({ kind, resourceId, relationship, ...buttonProps }) => {

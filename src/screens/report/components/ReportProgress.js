@@ -1,22 +1,15 @@
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import AppText from "../../../components/AppText";
 import Card from "../../../components/Card";
 import Gauge from "../../../components/Gauge";
+import ProgressStep from "../../../components/ProgressStep";
 import { useTranslate } from "../../../i18n";
 import { colors, layout, spacing } from "../../../theme";
 import { REPORT_TOPICS } from "../reportText";
 
 // One step is one model call of the job.
 const STEPS = [...REPORT_TOPICS, "plan"];
-
-const StepIcon = ({ isFinished, isRunning }) => {
-  if (isFinished) return <CircleCheck size={20} color={colors.positive} />;
-  if (isRunning) return <ActivityIndicator aria-hidden color={colors.accent} />;
-  return <Circle size={20} color={colors.textMuted} />;
-};
 
 const ReportProgress = ({ percent }) => {
   const t = useTranslate();
@@ -35,12 +28,12 @@ const ReportProgress = ({ percent }) => {
       </View>
       <Card style={layout.column}>
         {STEPS.map((step, index) => (
-          <View key={step} style={layout.row}>
-            <StepIcon isFinished={index < runningIndex} isRunning={index === runningIndex} />
-            <AppText color={index === runningIndex ? colors.text : colors.textSecondary}>
-              {t(`report.sections.${step}`)}
-            </AppText>
-          </View>
+          <ProgressStep
+            key={step}
+            label={t(`report.sections.${step}`)}
+            isFinished={index < runningIndex}
+            isRunning={index === runningIndex}
+          />
         ))}
       </Card>
     </>

@@ -1,8 +1,8 @@
 import Crown from "lucide-react-native/icons/crown";
 
-import Pill from "../../../components/Pill";
-import { useTranslate } from "../../../i18n";
-import { colors } from "../../../theme";
+import { useTranslate } from "../i18n";
+import { colors } from "../theme";
+import Pill from "./Pill";
 
 const PlusPill = () => {
   const t = useTranslate();

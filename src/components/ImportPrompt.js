@@ -1,9 +1,9 @@
 import FileUp from "lucide-react-native/icons/file-up";
 
-import { useIsOnline } from "../../../api/connectivity";
-import EmptyState from "../../../components/EmptyState";
-import { useStartAnalysis } from "../../../hooks/useStartAnalysis";
-import { useTranslate } from "../../../i18n";
+import { useIsOnline } from "../api/connectivity";
+import { useStartAnalysis } from "../hooks/useStartAnalysis";
+import { useTranslate } from "../i18n";
+import EmptyState from "./EmptyState";
 
 /** An empty state whose action starts an import. */
 const ImportPrompt = ({ relationshipId, ...emptyStateProps }) => {
