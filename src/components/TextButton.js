@@ -7,7 +7,7 @@ import Touchable from "./Touchable";
 const TextButton = ({ label, icon: Icon, color = colors.accent, ...touchableProps }) => (
   <Touchable label={label} style={styles.button} {...touchableProps}>
     {Icon && <Icon size={16} color={color} />}
-    <AppText variant="label" color={color}>
+    <AppText variant="label" color={color} style={layout.shrink}>
       {label}
     </AppText>
   </Touchable>

@@ -6,7 +6,7 @@ import TextButton from "../../../components/TextButton";
 import { useToast } from "../../../context/ToastContext";
 import { useErrorToast } from "../../../hooks/useErrorToast";
 import { useTranslate } from "../../../i18n";
-import { colors } from "../../../theme";
+import { colors, layout } from "../../../theme";
 
 const RESEND_DELAY_SECONDS = 45;
 
@@ -36,7 +36,11 @@ const ResendButton = ({ email }) => {
 
   if (remainingSeconds > 0) {
     const time = `0:${String(remainingSeconds).padStart(2, "0")}`;
-    return <AppText color={colors.textMuted}>{t("auth.code.resendIn", { time })}</AppText>;
+    return (
+      <AppText color={colors.textMuted} style={layout.shrink}>
+        {t("auth.code.resendIn", { time })}
+      </AppText>
+    );
   }
   return (
     <TextButton

@@ -67,6 +67,8 @@ const MessageList = ({ relationship, query, pendingRequestId, footer }) => {
       ListFooterComponent={query.hasNextPage && <NextPageButton query={query} />}
       onContentSizeChange={scrollToLatest}
       onScrollToIndexFailed={scrollToBottom}
+      // Android detaches clipped rows by default, which disables text selection in them.
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.invertedContent}
