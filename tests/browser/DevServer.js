@@ -29,6 +29,10 @@ class TestUser {
     return sendRequest(`${this.serverUrl}/api/v1${path}`, { method, token: this.token, body });
   }
 
+  getQuota() {
+    return this.callApi("GET", "/me/quota");
+  }
+
   createRelationship(overrides) {
     return this.callApi("POST", "/relationships", {
       name: "نورة",
@@ -44,7 +48,7 @@ class TestUser {
   }
 
   async exhaustReplies(relationship) {
-    const { remaining } = await this.callApi("GET", "/me/quota");
+    const { remaining } = await this.getQuota();
     for (let index = 0; index < remaining.replies; index++) await this.createMessage(relationship);
   }
 }

@@ -9,7 +9,7 @@ export const submitDraft = async (app, draft = HARSH_DRAFT) => {
 };
 
 export const exhaustDraftChecks = async (user) => {
-  const { remaining } = await user.callApi("GET", "/me/quota");
+  const { remaining } = await user.getQuota();
   for (let index = 0; index < remaining.draftChecks; index++)
     await user.callApi("POST", "/draft-checks", { requestId: randomUUID(), draft: HARSH_DRAFT });
 };

@@ -1,7 +1,7 @@
 import { expect, test } from "../browser/fixtures";
 import { purchaseWithFailedUpload } from "../browser/purchases";
 
-const getPlan = async (user) => (await user.callApi("GET", "/me/quota")).plan;
+const getPlan = async (user) => (await user.getQuota()).plan;
 
 test("a purchase at the limit returns to the typed text, which can then be sent", async ({
   app,
@@ -19,7 +19,7 @@ test("a purchase at the limit returns to the typed text, which can then be sent"
   await expect(app.getControl("textbox", "وش صار؟")).toHaveValue(expected);
   await app.pressButton("إرسال");
   await expect
-    .poll(() => user.callApi("GET", "/me/quota"))
+    .poll(() => user.getQuota())
     .toMatchObject({ plan: "plus_monthly", remaining: { replies: 89 } });
 });
 

@@ -8,7 +8,7 @@ import {
 
 const READING = "الأقرب إن بينكم عتب";
 
-const getRemaining = async (user) => (await user.callApi("GET", "/me/quota")).remaining;
+const getRemaining = async (user) => (await user.getQuota()).remaining;
 
 const getLoadedSize = (container) =>
   container.locator("img").evaluate((image) => [image.naturalWidth, image.naturalHeight]);

@@ -41,7 +41,7 @@ export const mockApi = (overrides) => {
   const routes = { ...DEFAULT_ROUTES, ...overrides };
   const requests = [];
 
-  const adapter = async (config) => {
+  const handleRequest = async (config) => {
     const routeName = `${config.method.toUpperCase()} ${config.url.replace(/^http:\/\/[^/]+/, "")}`;
     const body = typeof config.data === "string" ? JSON.parse(config.data) : config.data;
     const route = routes[routeName] ?? { items: [] };
@@ -52,8 +52,8 @@ export const mockApi = (overrides) => {
       data: typeof route === "function" ? await route(body, config) : route,
     };
   };
-  client.defaults.adapter = adapter;
-  axios.defaults.adapter = adapter;
+  client.defaults.adapter = handleRequest;
+  axios.defaults.adapter = handleRequest;
 
   return {
     routes,
