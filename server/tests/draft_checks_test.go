@@ -100,6 +100,22 @@ func TestAPlusUsersFourthDraftCheckIsAccepted(t *testing.T) {
 	sendDraft(client, nil).RequireSuccess()
 }
 
+func TestTheDraftCheckAfterTheHourlyLimitIsRefused(t *testing.T) {
+	client := harness.StartServer(t).CreatePlusUser()
+	createDraftChecks(client, 120)
+
+	sendDraft(client, nil).RequireError(429, "rate_limited")
+}
+
+func TestARiskInADraftGetsSupportAtTheHourlyLimit(t *testing.T) {
+	client := harness.StartServer(t).CreatePlusUser()
+	createDraftChecks(client, 120)
+
+	actual := createDraftCheck(client, harness.Object{"draft": selfHarmText})
+
+	require.EqualValues(t, "self_harm", *actual.SupportRisk)
+}
+
 func TestARepeatedDraftRequestGetsTheSameCheckForOneCharge(t *testing.T) {
 	client := harness.StartServer(t).CreateFreeUser()
 	expected := createDraftCheck(client, nil)

@@ -43,6 +43,15 @@ func TestAnUnreadableArchiveIsNeitherStoredNorCharged(t *testing.T) {
 	require.Equal(t, 1, relationship.GetQuota().Remaining.Imports)
 }
 
+func TestTheUploadAfterTheHourlyLimitIsRefusedBeforeParsing(t *testing.T) {
+	relationship := harness.StartServer(t).CreateFreeUser().CreateRelationship()
+	for range 30 {
+		relationship.UploadArchive(uuid.New(), []byte("%PDF-1.7")).RequireError(422, "unsupported_format")
+	}
+
+	relationship.UploadArchive(uuid.New(), []byte("%PDF-1.7")).RequireError(429, "rate_limited")
+}
+
 func TestAnImportNeedsConsent(t *testing.T) {
 	relationship := harness.StartServer(t).CreateUser(devserver.Account{}).CreateRelationship()
 

@@ -12,6 +12,7 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 
 	"lammah/internal/app"
@@ -32,10 +33,10 @@ const usage = `Usage: lammah <command>
 type command func(ctx context.Context, application *app.App, config config.Config) error
 
 var commands = map[string]command{
-	"serve":      requireMigrations(addMetrics(serveRequests)),
-	"worker":     requireMigrations(addMetrics(runWorker)),
+	"serve":      requireUsableDatabase(addMetrics(serveRequests)),
+	"worker":     requireUsableDatabase(addMetrics(runWorker)),
 	"migrate":    applyMigrations,
-	"rotate-key": requireMigrations(rotateKey),
+	"rotate-key": requireUsableDatabase(rotateKey),
 }
 
 func main() {
@@ -44,6 +45,7 @@ func main() {
 		os.Exit(2)
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
+	redis.SetLogger(redisLogger{logger})
 	if err := runCommand(commands[os.Args[1]], logger); err != nil {
 		logger.Error("command failed", "command", os.Args[1], "error", err)
 		os.Exit(1)
@@ -81,8 +83,9 @@ func createDependencies(config config.Config, logger *slog.Logger) (app.Dependen
 	return dependencies, nil
 }
 
-// requireMigrations refuses to call run while the database has a pending migration.
-func requireMigrations(run command) command {
+// requireUsableDatabase refuses to call run while the database has a pending migration, or holds
+// content that ENCRYPTION_KEYS cannot decrypt.
+func requireUsableDatabase(run command) command {
 	return func(ctx context.Context, application *app.App, config config.Config) error {
 		fileNames, err := application.Store.ListPendingMigrations(ctx)
 		if err != nil {
@@ -90,6 +93,9 @@ func requireMigrations(run command) command {
 		}
 		if len(fileNames) > 0 {
 			return fmt.Errorf("database at DATABASE_URL lacks migration %s; run `lammah migrate`", fileNames[0])
+		}
+		if err := application.Store.VerifyEncryptionKeys(ctx); err != nil {
+			return fmt.Errorf("read stored content: %w", err)
 		}
 		return run(ctx, application, config)
 	}

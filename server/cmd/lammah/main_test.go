@@ -3,6 +3,7 @@ package main
 import (
 	"context"
 	"log/slog"
+	"maps"
 	"net/http"
 	"net/http/httptest"
 	"os"
@@ -21,9 +22,9 @@ import (
 	"lammah/tests/harness"
 )
 
-// createUnmigratedApp uses this command's own dependencies. No test calls the model or sends mail.
-func createUnmigratedApp(t *testing.T) *app.App {
-	variables := devserver.ApplyDefaults(harness.CreateStorage(t).GetVariables())
+// createApp uses this command's own dependencies. No test calls the model or sends mail.
+func createApp(t *testing.T, variables map[string]string) *app.App {
+	variables = devserver.ApplyDefaults(variables)
 	variables["PUBLIC_BASE_URL"], variables["LLM_BASE_URL"] = "https://lammah.invalid", "https://model.invalid"
 	config, err := config.Load(variables)
 	require.NoError(t, err)
@@ -36,7 +37,7 @@ func createUnmigratedApp(t *testing.T) *app.App {
 }
 
 func createProductionApp(t *testing.T) *app.App {
-	application := createUnmigratedApp(t)
+	application := createApp(t, harness.CreateStorage(t).GetVariables())
 	require.NoError(t, application.Store.ApplyMigrations(t.Context()))
 	return application
 }
@@ -72,13 +73,25 @@ func TestProductionHasNoDevRoute(t *testing.T) {
 }
 
 func TestACommandRefusesADatabaseWithPendingMigrations(t *testing.T) {
-	application := createUnmigratedApp(t)
+	application := createApp(t, harness.CreateStorage(t).GetVariables())
 
 	for _, commandName := range []string{"rotate-key", "serve", "worker"} {
 		actual := commands[commandName](t.Context(), application, config.Config{HTTPAddress: "127.0.0.1:0"})
 
 		require.ErrorContains(t, actual, "lacks migration 0001_accounts.sql", commandName)
 	}
+}
+
+func TestACommandRefusesKeysThatCannotDecryptStoredContent(t *testing.T) {
+	server := harness.StartServer(t)
+	server.CreateFreeUser().CreateRelationship()
+	variables := maps.Clone(server.Variables)
+	variables["ENCRYPTION_KEYS"] = "q1xgW5S8bmGJkHj0V0m3u7yPZKcT2fN9eRrA4dLwX6o="
+	application := createApp(t, variables)
+
+	actual := commands["serve"](t.Context(), application, config.Config{HTTPAddress: "invalid address"})
+
+	require.ErrorContains(t, actual, "is not in ENCRYPTION_KEYS")
 }
 
 func TestACommandAcceptsAMigratedDatabase(t *testing.T) {

@@ -5,6 +5,8 @@ import (
 	"fmt"
 
 	"gorm.io/gorm/clause"
+
+	"lammah/internal/model"
 )
 
 const rotationBatchSize = 50_000
@@ -12,6 +14,12 @@ const rotationBatchSize = 50_000
 type encryptedColumn struct {
 	TableName  string
 	ColumnName string
+}
+
+// VerifyEncryptionKeys decrypts one stored row, if any exists.
+func (s *Store) VerifyEncryptionKeys(ctx context.Context) error {
+	_, err := findRows[model.Relationship](s.newQuery(ctx).Limit(1))
+	return err
 }
 
 // RotateEncryptionKey re-encrypts every value that is not under the active key, and returns their

@@ -2,6 +2,7 @@ package service
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -11,6 +12,9 @@ import (
 )
 
 const topicDraftChecks realtime.Topic = "draftChecks"
+
+// draftChecksPerUser bounds the model cost of Plus, whose draft checks have no daily quota.
+var draftChecksPerUser = throttleRule{name: "draft_checks_per_user", limit: 120, window: time.Hour}
 
 // DraftCheckInput is an unsent message. RelationshipID is nil when its reader is not given.
 type DraftCheckInput struct {
@@ -38,6 +42,9 @@ func (s *Service) CreateDraftCheck(ctx context.Context, userID uuid.UUID, input 
 		userID:          userID,
 		typedText:       draft,
 		generateResult: func(ctx context.Context, analyzer *analysis.Analyzer, user model.User) (draftResult, error) {
+			if err := s.applyThrottle(ctx, draftChecksPerUser, userID.String()); err != nil {
+				return draftResult{}, err
+			}
 			return analyzer.CheckDraft(ctx, analysis.NewProfile(user, relationship), draft)
 		},
 		storeResult: func(ctx context.Context, tx *transaction, result draftResult) (uuid.UUID, error) {

@@ -9,7 +9,6 @@ import (
 	"lammah/internal/analysis"
 	"lammah/internal/model"
 	"lammah/internal/repository"
-	"lammah/internal/safety"
 	"lammah/internal/screenshot"
 )
 
@@ -30,19 +29,6 @@ type ImageInput struct {
 
 type transcriptResult = analysis.Result[[]model.ChatMessage]
 
-// CheckTextRisk runs the risk detector alone. The app asks before it uploads the images of a
-// message, since text that needs support is answered without them.
-func (s *Service) CheckTextRisk(ctx context.Context, userID uuid.UUID, text string) (needsSupport bool, err error) {
-	user, err := s.store.GetUser(ctx, userID)
-	if err != nil {
-		return false, err
-	}
-	if !user.ConsentAnalysis {
-		return false, model.ErrConsentRequired
-	}
-	return safety.DetectRisk(text) != safety.RiskNone, nil
-}
-
 // CreateImage transcribes and stores a screenshot. Nothing is stored or charged when it fails.
 func (s *Service) CreateImage(ctx context.Context, userID uuid.UUID, input ImageInput) (imageID uuid.UUID, err error) {
 	size, err := screenshot.ReadSize(input.Content)
@@ -60,7 +46,7 @@ func (s *Service) CreateImage(ctx context.Context, userID uuid.UUID, input Image
 		analysisRequest: analysisRequest{requestID: input.RequestID, relationshipID: &relationship.ID, kind: model.QuotaImages},
 		userID:          userID,
 		generateResult: func(ctx context.Context, analyzer *analysis.Analyzer, _ model.User) (transcriptResult, error) {
-			return transcribeImage(ctx, analyzer, input.Content)
+			return s.transcribeImage(ctx, analyzer, input.Content)
 		},
 		storeResult: func(ctx context.Context, tx *transaction, result transcriptResult) (uuid.UUID, error) {
 			image := model.Image{
@@ -97,8 +83,16 @@ func (s *Service) requireRemainingReply(ctx context.Context, userID uuid.UUID) e
 	return err
 }
 
-func transcribeImage(ctx context.Context, analyzer *analysis.Analyzer, content []byte) (transcriptResult, error) {
-	tiles, err := screenshot.SplitIntoTiles(content)
+func (s *Service) splitImage(ctx context.Context, content []byte) (tiles [][]byte, err error) {
+	if err := s.uploadSlots.Acquire(ctx, 1); err != nil {
+		return nil, err
+	}
+	defer s.uploadSlots.Release(1)
+	return screenshot.SplitIntoTiles(content)
+}
+
+func (s *Service) transcribeImage(ctx context.Context, analyzer *analysis.Analyzer, content []byte) (transcriptResult, error) {
+	tiles, err := s.splitImage(ctx, content)
 	if err != nil {
 		return transcriptResult{}, err
 	}

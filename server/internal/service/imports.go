@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -14,10 +15,12 @@ import (
 	"lammah/internal/model"
 )
 
-// maxConcurrentUploadCount bounds memory: an archive takes many times its size while it is stored.
-const maxConcurrentUploadCount = 2
+var (
+	errImportExpired = model.NewError(model.KindConflict, "import_expired", "the import's messages were deleted; upload the chat again")
 
-var errImportExpired = model.NewError(model.KindConflict, "import_expired", "the import's messages were deleted; upload the chat again")
+	// An archive is parsed before the daily quota is checked, so refused uploads need their own limit.
+	importUploadsPerUser = throttleRule{name: "import_uploads_per_user", limit: 30, window: time.Hour}
+)
 
 // ImportInput is an uploaded chat archive.
 type ImportInput struct {
@@ -50,6 +53,9 @@ func (s *Service) CreateImport(ctx context.Context, userID uuid.UUID, input Impo
 	}
 	if !user.ConsentAnalysis {
 		return chatImport, model.ErrConsentRequired
+	}
+	if err := s.applyThrottle(ctx, importUploadsPerUser, userID.String()); err != nil {
+		return chatImport, err
 	}
 	if err := s.uploadSlots.Acquire(ctx, 1); err != nil {
 		return chatImport, err

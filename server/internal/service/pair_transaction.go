@@ -6,7 +6,6 @@ import (
 	"github.com/google/uuid"
 
 	"lammah/internal/model"
-	"lammah/internal/realtime"
 	"lammah/internal/repository"
 )
 
@@ -16,9 +15,4 @@ func (s *Service) runPairTransaction(ctx context.Context, userID, otherUserID uu
 	return s.runTransaction(ctx, func(store *repository.Store) (model.User, error) {
 		return store.LockUserPair(ctx, userID, otherUserID)
 	}, run)
-}
-
-// addUserEvent is addEvent for either user of a pair transaction.
-func (tx *transaction) addUserEvent(userID uuid.UUID, topic realtime.Topic, resourceID uuid.UUID) {
-	tx.events = append(tx.events, realtime.Event{UserID: userID, Topic: topic, ID: resourceID})
 }

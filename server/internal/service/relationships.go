@@ -62,15 +62,17 @@ func (s *Service) CreateRelationship(ctx context.Context, userID uuid.UUID, inpu
 }
 
 // UpdateRelationship replaces the editable fields.
-func (s *Service) UpdateRelationship(ctx context.Context, userID, relationshipID uuid.UUID, input RelationshipInput) (model.Relationship, error) {
-	relationship, err := s.store.GetRelationship(ctx, userID, relationshipID)
-	if err != nil {
-		return relationship, err
-	}
-	if err := applyRelationshipInput(&relationship, input, s.getTime()); err != nil {
-		return relationship, err
-	}
-	return relationship, s.store.UpdateFields(ctx, &relationship, "Name", "Type", "GrammaticalGender", "BirthDate", "UpdatedAt")
+func (s *Service) UpdateRelationship(ctx context.Context, userID, relationshipID uuid.UUID, input RelationshipInput) (relationship model.Relationship, err error) {
+	err = s.runUserTransaction(ctx, userID, func(tx *transaction) (err error) {
+		if relationship, err = tx.GetRelationship(ctx, userID, relationshipID); err != nil {
+			return err
+		}
+		if err := applyRelationshipInput(&relationship, input, tx.now); err != nil {
+			return err
+		}
+		return tx.UpdateFields(ctx, &relationship, "Name", "Type", "GrammaticalGender", "BirthDate", "UpdatedAt")
+	})
+	return relationship, err
 }
 
 // DeleteRelationship deletes the relationship with everything in it and cancels its analyses.

@@ -18,6 +18,9 @@ import (
 	"lammah/internal/repository"
 )
 
+// maxConcurrentUploadCount bounds memory: a decoded archive or image takes many times its size.
+const maxConcurrentUploadCount = 2
+
 // MailSender delivers sign-in codes.
 type MailSender interface {
 	SendSignInCode(ctx context.Context, email, code string) error

@@ -76,6 +76,11 @@ func (tx *transaction) addEvent(topic realtime.Topic, resourceID uuid.UUID) {
 	tx.addUserEvent(tx.user.ID, topic, resourceID)
 }
 
+// addUserEvent is addEvent for either user of a pair transaction.
+func (tx *transaction) addUserEvent(userID uuid.UUID, topic realtime.Topic, resourceID uuid.UUID) {
+	tx.events = append(tx.events, realtime.Event{UserID: userID, Topic: topic, ID: resourceID})
+}
+
 func ignoreNotFound(err error) error {
 	if errors.Is(err, model.ErrNotFound) {
 		return nil
