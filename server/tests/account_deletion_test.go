@@ -27,6 +27,15 @@ func createFullAccount(t *testing.T, server *harness.Server) harness.Account {
 	return account
 }
 
+func requireNoUserRows(t *testing.T, server *harness.Server) {
+	for tableName, rows := range server.DumpDatabase() {
+		// Throttle counters hold only keyed digests, and expire by themselves.
+		if tableName != "schema_migrations" && tableName != "throttle_counters" {
+			require.Empty(t, rows, tableName)
+		}
+	}
+}
+
 func TestNoRowNamesADeletedUser(t *testing.T) {
 	server := harness.StartServer(t)
 	account := createFullAccount(t, server)
@@ -46,12 +55,7 @@ func TestNoTableHasARowOnceEveryUserIsDeleted(t *testing.T) {
 		server.CreateUser(devserver.Account{Email: email}).Send("DELETE", "/me", nil).RequireSuccess()
 	}
 
-	for tableName, rows := range server.DumpDatabase() {
-		// Throttle counters hold only keyed digests, and expire by themselves.
-		if tableName != "schema_migrations" && tableName != "throttle_counters" {
-			require.Empty(t, rows, tableName)
-		}
-	}
+	requireNoUserRows(t, server)
 }
 
 func TestDeletingTheAccountRevokesEveryToken(t *testing.T) {
@@ -80,9 +84,5 @@ func TestAJobInFlightRecreatesNothingOfADeletedAccount(t *testing.T) {
 
 	server.RunJobs()
 
-	actual := server.DumpDatabase()
-	delete(actual, "schema_migrations")
-	for tableName, rows := range actual {
-		require.Empty(t, rows, tableName)
-	}
+	requireNoUserRows(t, server)
 }
