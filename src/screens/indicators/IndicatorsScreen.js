@@ -9,6 +9,7 @@ import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useIndicatorsQuery } from "../../api/indicators";
+import BulletListCard from "../../components/BulletListCard";
 import Footnote from "../../components/Footnote";
 import ImportPrompt from "../../components/ImportPrompt";
 import ListRow from "../../components/ListRow";
@@ -19,7 +20,6 @@ import { useRefreshControl } from "../../hooks/useRefreshControl";
 import { useTranslate } from "../../i18n";
 import { colors, layout, spacing } from "../../theme";
 import GaugeGrid from "./components/GaugeGrid";
-import SignalCard from "./components/SignalCard";
 import TrendCard from "./components/TrendCard";
 
 const IndicatorsScreen = ({ relationship }) => {
@@ -43,19 +43,21 @@ const IndicatorsScreen = ({ relationship }) => {
       <>
         <GaugeGrid latest={latest} previous={previous} themName={relationship.name} />
         <TrendCard snapshots={[...snapshots].reverse()} />
-        <SignalCard
+        <BulletListCard
           icon={TrendingUp}
           bulletIcon={Check}
           color={colors.positive}
           title={t("indicators.positives")}
-          signals={latest.positives}
+          items={latest.positives}
+          emptyText={t("indicators.noSignals")}
         />
-        <SignalCard
+        <BulletListCard
           icon={TriangleAlert}
           bulletIcon={Minus}
           color={colors.danger}
           title={t("indicators.negatives")}
-          signals={latest.negatives}
+          items={latest.negatives}
+          emptyText={t("indicators.noSignals")}
         />
         <Footnote text={t("reading.disclaimer")} />
       </>

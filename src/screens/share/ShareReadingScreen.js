@@ -37,7 +37,7 @@ const ShareReadingScreen = ({ route }) => {
   return (
     <SharePreview
       fileName="lammah-reading"
-      disclaimer={t("reading.disclaimer")}
+      disclaimer={t("share.readingDisclaimer")}
       contentKey={JSON.stringify(content)}
       renderContent={(scale) => <ReadingImageContent {...content} scale={scale} />}
       isLoading={isLoading}

@@ -2,7 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import AppText from "../../../components/AppText";
 import { useTranslate } from "../../../i18n";
-import { colors, layout, radii, spacing } from "../../../theme";
+import { colors, layout, spacing } from "../../../theme";
+import ComparisonTrack from "./ComparisonTrack";
 
 /** `me` and `them` are each `{ barPercent, text }`. */
 const ComparisonBar = ({ title, me, them }) => {
@@ -28,10 +29,7 @@ const ComparisonBar = ({ title, me, them }) => {
           </AppText>
         </View>
       </View>
-      <View style={styles.track}>
-        <View style={[styles.bar, { flexGrow: me.barPercent, backgroundColor: colors.me }]} />
-        <View style={[styles.bar, { flexGrow: them.barPercent, backgroundColor: colors.them }]} />
-      </View>
+      <ComparisonTrack me={me} them={them} height={10} gap={spacing.xs} />
     </View>
   );
 };
@@ -40,8 +38,6 @@ const styles = StyleSheet.create({
   comparison: { gap: 6 },
   title: { fontSize: 14 },
   end: { flex: 1, alignItems: "flex-end" },
-  track: { flexDirection: "row", gap: spacing.xs },
-  bar: { flexBasis: 10, height: 10, borderRadius: radii.pill },
 });
 
 export default ComparisonBar;

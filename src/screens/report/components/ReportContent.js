@@ -3,24 +3,24 @@ import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import AppText from "../../../components/AppText";
+import BulletListCard from "../../../components/BulletListCard";
 import Card from "../../../components/Card";
 import Chip from "../../../components/Chip";
 import FadeIn from "../../../components/FadeIn";
 import Footnote from "../../../components/Footnote";
 import { useTranslate } from "../../../i18n";
 import { colors, layout, spacing } from "../../../theme";
-import SignalCard from "../../indicators/components/SignalCard";
 import { describeReport } from "../reportText";
 import { SECTION_STYLES } from "../sectionStyles";
 import FindingCard from "./FindingCard";
 
 const renderWeek = ({ title, steps }) => (
-  <SignalCard
+  <BulletListCard
     key={title}
     {...SECTION_STYLES.plan}
     bulletIcon={Check}
     title={title}
-    signals={steps}
+    items={steps}
   />
 );
 

@@ -6,6 +6,7 @@ import IconBadge from "../../../components/IconBadge";
 import { useTranslate } from "../../../i18n";
 import { colors, layout } from "../../../theme";
 import { describeCard } from "../../card/cardText";
+import ComparisonTrack from "../../card/components/ComparisonTrack";
 import { convertPixels } from "../imageSize";
 import ImagePanel from "./ImagePanel";
 import ImageText from "./ImageText";
@@ -34,10 +35,7 @@ const Comparison = ({ title, me, them, scale }) => (
         </ImageText>
       </View>
     </View>
-    <View style={styles.track}>
-      <View style={[styles.bar, { flexGrow: me.barPercent, backgroundColor: colors.me }]} />
-      <View style={[styles.bar, { flexGrow: them.barPercent, backgroundColor: colors.them }]} />
-    </View>
+    <ComparisonTrack me={me} them={them} height={convertPixels(28)} gap={convertPixels(10)} />
   </View>
 );
 
@@ -86,8 +84,6 @@ const styles = StyleSheet.create({
   comparison: { gap: convertPixels(14) },
   values: { flexDirection: "row", alignItems: "center" },
   endValue: { flex: 1, alignItems: "flex-end" },
-  track: { flexDirection: "row", gap: convertPixels(10) },
-  bar: { flexBasis: convertPixels(28), height: convertPixels(28), borderRadius: convertPixels(14) },
 });
 
 export default CardImageContent;
