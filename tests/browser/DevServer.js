@@ -17,6 +17,8 @@ const sendRequest = async (url, { method, token, body }) => {
   return text && JSON.parse(text);
 };
 
+const SERVER_BINARY_PATH = "server/bin/dev";
+
 export const SITUATION = "اعتذرت عن عزيمتها، وردّت: عادي تعودت، سوّي اللي يريحك";
 
 /** Prepares and inspects one account through the API. */
@@ -57,7 +59,7 @@ class TestUser {
 export class DevServer {
   static async start({ previewOrigin, isSeeded }) {
     const server = new DevServer();
-    server.process = spawn("server/bin/dev", ["-temporary", `-seed=${isSeeded}`], {
+    server.process = spawn(SERVER_BINARY_PATH, ["-temporary", `-seed=${isSeeded}`], {
       env: {
         ...process.env,
         HTTP_ADDRESS: "127.0.0.1:0",
