@@ -4,6 +4,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"lammah/tests/harness"
@@ -32,6 +33,13 @@ func TestADatabaseOutageIsNotReportedAsUnauthorized(t *testing.T) {
 	require.NoError(t, server.Store.Close())
 
 	client.Send("GET", "/me", nil).RequireError(500, "internal_error")
+}
+
+func TestALargeUploadWithARevokedTokenReceivesItsError(t *testing.T) {
+	relationship := harness.StartServer(t).CreateFreeUser().CreateRelationship()
+	relationship.Send("DELETE", "/auth/session", nil).RequireSuccess()
+
+	relationship.UploadArchive(uuid.New(), make([]byte, 16<<20)).RequireError(401, "unauthorized")
 }
 
 func TestAnOversizedBodyIsRefused(t *testing.T) {

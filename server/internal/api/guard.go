@@ -53,15 +53,22 @@ func (h Handler) newOperationGuard(specification *openapi3.T) gin.HandlerFunc {
 			token := strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer ")
 			authSession, err := h.service.AuthenticateToken(c.Request.Context(), token)
 			if err != nil {
-				writeError(c, err)
+				refuseRequest(c, policy.maxBodyBytes, err)
 				return
 			}
 			c.Set(authSessionKey, authSession)
 		}
 		if err := bufferBody(c, policy.maxBodyBytes); err != nil {
-			writeError(c, err)
+			refuseRequest(c, policy.maxBodyBytes, err)
 		}
 	}
+}
+
+// refuseRequest discards up to maxBodyBytes of the unread body before it writes err. Closing a
+// socket with unread data resets the connection, and the client then loses the response.
+func refuseRequest(c *gin.Context, maxBodyBytes int64, err error) {
+	_, _ = io.CopyN(io.Discard, c.Request.Body, maxBodyBytes)
+	writeError(c, err)
 }
 
 func bufferBody(c *gin.Context, maxBodyBytes int64) error {
