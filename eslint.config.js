@@ -63,7 +63,15 @@ const restrictSyntax = (files, ...restrictions) => ({
 });
 
 module.exports = defineConfig([
-  globalIgnores(["artifacts/", "server/", "ios/", "android/", "**/.expo/", "src/api/schema.d.ts"]),
+  globalIgnores([
+    "dev/dist/",
+    "artifacts/",
+    "server/",
+    "ios/",
+    "android/",
+    "**/.expo/",
+    "src/api/schema.d.ts",
+  ]),
   expoConfig,
   {
     rules: {
